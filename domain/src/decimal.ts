@@ -1,0 +1,54 @@
+import Big from 'big.js';
+
+type Division = (numerator: Big.BigSource, denominator: Big.BigSource) => Big;
+
+/** Divides straight to the wanted precision, so that no result is rounded twice. */
+function division(decimals: number, mode: Big.RoundingMode): Division {
+  const Precise = Big();
+  Precise.DP = decimals;
+  Precise.RM = mode;
+  return (numerator, denominator) => new Precise(numerator).div(denominator);
+}
+
+export const divideToMoney: Division = division(2, Big.roundHalfUp);
+export const divideToQuantity: Division = division(4, Big.roundHalfUp);
+export const divideUpToWhole: Division = division(0, Big.roundUp);
+
+export const ZERO: Big = new Big(0);
+export const ONE: Big = new Big(1);
+const HUNDREDTH: Big = new Big('0.01');
+
+export function roundMoney(value: Big): Big {
+  return value.round(2, Big.roundHalfUp);
+}
+
+export function roundQuantity(value: Big): Big {
+  return value.round(4, Big.roundHalfUp);
+}
+
+export function roundWhole(value: Big): Big {
+  return value.round(0, Big.roundHalfUp);
+}
+
+/** 1 + pct/100, exactly. A negative percentage gives the factor of a discount. */
+export function percentFactor(pct: number): Big {
+  return pct === 0 ? ONE : HUNDREDTH.times(pct).plus(ONE);
+}
+
+/** For JSON and display. Never gives -0. */
+export function plain(value: Big): number {
+  return value.toNumber() + 0;
+}
+
+export function sumMoney(amounts: readonly number[]): number {
+  return plain(amounts.reduce<Big>((sum, amount) => sum.plus(amount), ZERO));
+}
+
+/** Hundredths of the currency, for integer columns and sums. */
+export function toMinorUnits(amount: number): number {
+  return plain(new Big(amount).times(100));
+}
+
+export function fromMinorUnits(minor: number | string): number {
+  return plain(HUNDREDTH.times(minor));
+}

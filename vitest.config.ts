@@ -1,0 +1,27 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const MINUTE = 60_000;
+
+export default defineConfig({
+  resolve: { alias: { '@/': fileURLToPath(new URL('app/src/', import.meta.url)) } },
+  test: {
+    testTimeout: MINUTE,
+    hookTimeout: MINUTE,
+    projects: [
+      { extends: true, test: { name: 'unit', include: ['{domain,app}/src/**/*.test.ts'], exclude: ['**/*.phone.test.ts'] } },
+      { extends: true, test: { name: 'server', include: ['server/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'sync', include: ['tests/sync/**/*.test.ts'], testTimeout: 5 * MINUTE } },
+      { extends: true, test: { name: 'release', include: ['tests/release/**/*.test.ts'], testTimeout: 5 * MINUTE } },
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          include: ['tests/{acceptance,browser}/**/*.test.ts'],
+          testTimeout: 3 * MINUTE,
+          expect: { poll: { timeout: 15_000 } },
+        },
+      },
+    ],
+  },
+});
