@@ -1,0 +1,5 @@
+declare module '*.ttf' {
+  /** A number on the phone and an address on the web. */
+  const asset: number | string;
+  export default asset;
+}

@@ -1,0 +1,25 @@
+import { printAsync, printToFileAsync } from 'expo-print';
+import type { PageSize, PrintHtml } from './print.types';
+
+/** iOS reports a closed print dialog as this error. */
+const DISMISSED = 'ERR_PRINT_INCOMPLETE';
+
+/** The `file:` URI of a PDF in the cache. Left alone, expo-print uses US Letter and Android's text size setting. */
+export async function printToCache(html: string, { width, height }: PageSize): Promise<string> {
+  const { uri } = await printToFileAsync({
+    html,
+    width,
+    height,
+    textZoom: 100,
+    margins: { top: 0, right: 0, bottom: 0, left: 0 },
+  });
+  return uri;
+}
+
+export const printHtml: PrintHtml = async (html, pageSize) => {
+  // Given HTML, Android's dialog would lay it out again for the printer's paper and the user's text size.
+  const uri = await printToCache(html, pageSize);
+  await printAsync({ uri }).catch((error: { code?: string }) => {
+    if (error.code !== DISMISSED) throw error;
+  });
+};
