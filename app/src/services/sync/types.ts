@@ -1,4 +1,5 @@
 import type { Records, Resource } from '@quotation/domain/api';
+import type { Instant } from '@quotation/domain/calendar';
 import type { Problem } from '@quotation/domain/errors';
 import type { CustomerInput, CustomerPatch } from '@quotation/domain/schemas/customer';
 import type { ProductInput, ProductPatch } from '@quotation/domain/schemas/product';
@@ -45,10 +46,17 @@ export interface PhotoLibrary {
   add(photo: PreparedPhoto): Promise<string>;
   /** A URI to show, fetched if the device lacks it. Null when it cannot be had now. */
   uri(path: string, size: PhotoSize): Promise<string | null>;
+  /** The URI, if it was already given once. */
+  knownUri(path: string, size: PhotoSize): string | null;
+  /** Calls `listener` once the URI is known, however many tries that takes. Returns the way to stop. */
+  watch(path: string, size: PhotoSize, listener: () => void): () => void;
   /** The thumbnail's JPEG bytes in base64, for documents. Null when it cannot be had now. */
   thumbBase64(path: string): Promise<string | null>;
   uploadState(path: string): WriteState;
   retry(path: string): void;
+  /** Gives up on a failed upload. */
+  discard(path: string): Promise<void>;
+  unsent(): { path: string; state: WriteState }[];
 }
 
 /** Text that belongs to one user in one shop and never leaves the device. It outlasts signing out. */
@@ -56,6 +64,42 @@ export interface PrivateNotes {
   entries(prefix: string): Promise<[key: string, value: string][]>;
   set(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
+}
+
+/** A record that has writes which the server has not stored. */
+export interface UnsentRecord {
+  resource: Resource;
+  id: string;
+  /** The server does not have the record at all. */
+  isNew: boolean;
+  savedAt: Instant;
+  state: WriteState;
+  /** It failed, and it holds a quotation's content that `keepAsCopy` can save. */
+  copyable: boolean;
+}
+
+/** Something that the device did by itself, which the user should know. It stays until dismissed. */
+export interface SyncNotice {
+  id: string;
+  message: string;
+  about: { resource: LinedResource; id: string };
+}
+
+export interface SyncStatus {
+  /** The link is down, or the last call went unanswered. */
+  offline: boolean;
+  /** These two count records and photos. */
+  waiting: number;
+  failed: number;
+  /** Records read so far, until the device has all that it should hold. */
+  firstSync: { done: number; total?: number } | null;
+  /** When false, older quotations and orders are found through the server. */
+  holdsAllHistory: boolean;
+  /** Why the last exchange with the server did not finish. */
+  syncProblem: string | null;
+  /** Set while the device's storage is refusing writes. */
+  storageProblem: string | null;
+  notices: readonly SyncNotice[];
 }
 
 /** One user's view of one shop: the server's rows with this device's unsent writes laid over them. */
@@ -69,12 +113,24 @@ export interface ShopStore {
   lookUp<R extends Resource>(resource: R, id: string): Promise<Lookup<Records[R]>>;
   /** Resolves once the write is stored on the device. Rejects with a RuleError for bad input, or when storage fails. */
   create<R extends keyof Creates>(resource: R, input: Creates[R]): Promise<Records[R]>;
-  /** As `create`. Only the fields that differ are sent. A draft's content carries the `baseUpdatedAt` that it was edited from. */
+  /**
+   * As `create`. Only the fields that differ are sent. A draft's content carries the `baseUpdatedAt` that it was edited from.
+   * Content for a quotation that was sent meanwhile becomes a quotation of its own, so go by the id of the record returned.
+   */
   update<R extends keyof Patches>(resource: R, id: string, patch: Patches[R]): Promise<Records[R]>;
   /** The quotation's number, or null if the server has given none within `ms`. At once when offline. */
   awaitNumber(id: string, ms: number): Promise<string | null>;
   writeState(resource: Resource, id: string): WriteState;
-  /** Sends what waits and pulls what changed. */
+  /** Oldest first. The array keeps its identity until it changes, as does `status()`. */
+  unsent(): readonly UnsentRecord[];
+  status(): SyncStatus;
+  /** These three act on a record whose write failed. */
+  retry(resource: Resource, id: string): Promise<void>;
+  discard(resource: Resource, id: string): Promise<void>;
+  /** Moves a quotation's unsent content to a new draft, and gives that draft's id. */
+  keepAsCopy(id: string): Promise<string>;
+  dismissNotice(id: string): Promise<void>;
+  /** Sends what waits and pulls what changed. Never rejects: `status()` says how it went. */
   refresh(): Promise<void>;
   subscribe(listener: () => void): () => void;
 }
