@@ -5,7 +5,12 @@ export interface HiddenFrame {
 
 /** Web only: lays a document out off the screen, and resolves once its pictures and fonts are ready. */
 export async function openHiddenFrame(html: string): Promise<HiddenFrame> {
-  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, tabIndex: -1, ariaHidden: 'true' });
+  const frame = Object.assign(document.createElement('iframe'), {
+    srcdoc: html,
+    title: 'Document',
+    tabIndex: -1,
+    ariaHidden: 'true',
+  });
   frame.style.cssText = 'position:fixed;top:0;left:-10000px;width:900px;height:1200px;border:0';
   await new Promise((resolve) => {
     frame.onload = resolve;

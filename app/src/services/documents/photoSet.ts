@@ -1,0 +1,68 @@
+import { shrinkJpeg } from '@/platform/shrinkJpeg';
+import type { PhotoLibrary } from '@/services/sync/types';
+
+const PHOTO_WAIT_MS = 10_000;
+/** Leaves room under 1 MB for the fonts and the text. Past 30 photos and a logo, the file grows with their number. */
+const PHOTO_BYTES = 850_000;
+const BUDGETED_PHOTOS = 31;
+/** The long edge and the quality to try, in turn. 320 px is 310 dots an inch on the page. */
+const STEPS = [
+  [320, 0.72],
+  [280, 0.55],
+  [220, 0.45],
+  [160, 0.35],
+] as const;
+const REMEMBERED_PHOTOS = 300;
+/** Stored photos never change, so one that was shrunk for a preview serves the PDF too. */
+const shrunk = new Map<string, string>();
+
+export interface PhotoProgress {
+  done: number;
+  total: number;
+}
+
+function bytesOf(base64: string): number {
+  return (base64.length * 3) / 4;
+}
+
+async function withinBudget(path: string, thumb: string, budget: number): Promise<string> {
+  if (bytesOf(thumb) <= budget) return thumb;
+  let jpeg = shrunk.get(path) ?? thumb;
+  for (const [edge, quality] of STEPS) {
+    if (bytesOf(jpeg) > budget) jpeg = await shrinkJpeg(thumb, edge, quality);
+  }
+  if (shrunk.size >= REMEMBERED_PHOTOS) shrunk.clear();
+  shrunk.set(path, jpeg);
+  return jpeg;
+}
+
+/** Small JPEGs in base64 by path: those that could be had within ten seconds. */
+export async function gatherPhotos(
+  paths: readonly string[],
+  library: Pick<PhotoLibrary, 'thumbBase64'>,
+  onProgress: (progress: PhotoProgress) => void,
+): Promise<Map<string, string>> {
+  const budget = PHOTO_BYTES / Math.min(paths.length, BUDGETED_PHOTOS);
+  const thumbs = new Map<string, string>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let waiting = true;
+
+  async function fetchThumb(path: string): Promise<void> {
+    const thumb = await library.thumbBase64(path);
+    if (!thumb || !waiting) return;
+    thumbs.set(path, thumb);
+    onProgress({ done: thumbs.size, total: paths.length });
+  }
+
+  onProgress({ done: 0, total: paths.length });
+  await Promise.race([
+    Promise.allSettled(paths.map(fetchThumb)),
+    new Promise((resolve) => (timer = setTimeout(resolve, PHOTO_WAIT_MS))),
+  ]);
+  waiting = false;
+  clearTimeout(timer);
+  const fitted = await Promise.allSettled(
+    [...thumbs].map(async ([path, thumb]) => [path, await withinBudget(path, thumb, budget)] as const),
+  );
+  return new Map(fitted.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : [])));
+}
