@@ -52,7 +52,7 @@ export const sizes = {
   column: 760,
 } as const;
 
-export const fonts = { medium: 'Inter-Medium', semibold: 'Inter-SemiBold', heavy: 'Inter-ExtraBold' } as const;
+export const fonts = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', heavy: 'Inter-ExtraBold' } as const;
 
 export const typeScale = {
   hero: { fontFamily: fonts.heavy, fontSize: 36, lineHeight: 44 },
@@ -60,7 +60,7 @@ export const typeScale = {
   title: { fontFamily: fonts.heavy, fontSize: 16, lineHeight: 22 },
   amount: { fontFamily: fonts.heavy, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
-  prose: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
+  prose: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   meta: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 17 },
   caps: { fontFamily: fonts.heavy, fontSize: 12, lineHeight: 17, letterSpacing: 0.5, textTransform: 'uppercase' },
 } as const;

@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="theme-color" content="#ffffff" />
+    <title>Quotations</title>
+    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="icon" href="/app/icon-192.png" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #f4f7f5;
+      }
+      #root {
+        display: flex;
+      }
+      /* The app's icon stands in until its script has run. */
+      #root:empty {
+        background: url('/app/icon-192.png') center / 72px no-repeat;
+      }
+      :focus-visible {
+        outline: 2px solid #1d4ed8;
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { palette, radii, shadows, sizes, space } from '@/constants/theme';
+import { Icon } from './Icon';
+import { VStack } from './Stacks';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
+
+export interface Choice<T> {
+  value: T;
+  title: string;
+  count?: number;
+}
+
+interface ChoicesProps<T> {
+  /** Read out only. Wrap the control in a Field to show one. */
+  label: string;
+  choices: readonly Choice<T>[];
+  value: T;
+  onChange: (value: T) => void;
+}
+
+/** Two to four choices on one track. */
+export function Segmented<T>({ label, choices, value, onChange }: ChoicesProps<T>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {choices.map((choice) => {
+        const chosen = choice.value === value;
+        return (
+          <Tappable
+            key={choice.title}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(choice.value)}
+            style={[styles.segment, chosen && styles.chosenSegment]}
+          >
+            <Txt color={chosen ? palette.accent : palette.inkMuted} align="center">
+              {choice.title}
+            </Txt>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** A row of filters that scrolls sideways. */
+export function Chips<T>({ label, choices, value, onChange }: ChoicesProps<T>): ReactElement {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {choices.map((choice) => {
+          const chosen = choice.value === value;
+          return (
+            <Tappable
+              key={choice.title}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(choice.value)}
+              style={styles.target}
+            >
+              <View style={[styles.chip, chosen && styles.chosenChip]}>
+                <Txt color={chosen ? palette.onAccent : palette.inkMiddle}>
+                  {choice.count === undefined ? choice.title : `${choice.title} ${choice.count}`}
+                </Txt>
+              </View>
+            </Tappable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+interface CheckboxProps {
+  title: string;
+  hint?: string;
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+}
+
+export function Checkbox({ title, hint, checked, onChange }: CheckboxProps): ReactElement {
+  return (
+    <Tappable role="checkbox" label={title} aria-checked={checked} onPress={() => onChange(!checked)} style={styles.checkbox}>
+      <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} color={checked ? palette.accent : palette.inkMuted} />
+      <VStack grow gap={0}>
+        <Txt>{title}</Txt>
+        {hint !== undefined && <Txt variant="meta">{hint}</Txt>}
+      </VStack>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: palette.track },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.target + 2,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radii.button,
+    borderWidth: 3,
+    borderColor: palette.track,
+  },
+  chosenSegment: { backgroundColor: palette.card, boxShadow: `inset 0 0 0 1px ${palette.accentPale}, ${shadows.card}` },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  chips: { flexDirection: 'row', gap: space.sm },
+  target: { minHeight: sizes.target, justifyContent: 'center' },
+  chip: {
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: palette.fieldEdge,
+    backgroundColor: palette.card,
+  },
+  chosenChip: { backgroundColor: palette.accent, borderColor: palette.accent },
+  checkbox: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: 10 },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, radii, space, type Tone } from '@/constants/theme';
+import { Card } from './Card';
+import { IconTile, type IconName } from './Icon';
+import { HStack, VStack } from './Stacks';
+import { Txt } from './Txt';
+
+/** More characters than this do not fit a small phone at the hero size. */
+const LONG_FIGURE = 12;
+
+export function HeroCard({ label, figure, note }: { label: string; figure: string; note?: string }): ReactElement {
+  return (
+    <View style={styles.hero}>
+      <View style={[styles.ring, styles.outerRing]} />
+      <View style={[styles.ring, styles.innerRing]} />
+      <Txt color={palette.onAccentMuted}>{label}</Txt>
+      <Txt variant={figure.length > LONG_FIGURE ? 'display' : 'hero'} color={palette.onAccent}>
+        {figure}
+      </Txt>
+      {note !== undefined && <Txt color={palette.onAccentMuted}>{note}</Txt>}
+    </View>
+  );
+}
+
+interface StatTileProps {
+  label: string;
+  figure: string;
+  icon: IconName;
+  tone: Tone;
+  onPress?: () => void;
+}
+
+/** Two go side by side in an HStack with `align="stretch"`. */
+export function StatTile({ label, figure, icon, tone, onPress }: StatTileProps): ReactElement {
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <HStack wrap>
+        <IconTile name={icon} tone={tone} round />
+        <VStack gap={0} style={styles.words}>
+          <Txt variant="meta">{label}</Txt>
+          <Txt variant="title">{figure}</Txt>
+        </VStack>
+      </HStack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    minHeight: 120,
+    justifyContent: 'center',
+    padding: space.lg,
+    paddingHorizontal: 20,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    backgroundColor: palette.accent,
+  },
+  ring: { position: 'absolute', borderRadius: radii.round, borderColor: palette.ring },
+  outerRing: { width: 190, height: 190, top: -50, right: -50, borderWidth: 22 },
+  innerRing: { width: 110, height: 110, top: -10, right: -10, borderWidth: 16 },
+  tile: { flex: 1, justifyContent: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+});

@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { pageColumn } from './Page';
+
+interface PageListProps<T> {
+  items: readonly T[];
+  /** Rows are recycled, so they must keep no state of their own. */
+  render: (item: T) => ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+  gap?: number;
+  onEndReached?: () => void;
+}
+
+const NO_ANCHORING = { disabled: true };
+
+/** A long list, with room at its end for a Fab. */
+export function PageList<T extends { id: string }>({
+  items,
+  render,
+  header,
+  footer,
+  empty,
+  gap = space.sm,
+  onEndReached,
+}: PageListProps<T>): ReactElement {
+  const paddingBottom = useBottomInset() + sizes.fab + space.xl;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View style={[pageColumn, { paddingBottom: gap }]}>{render(item)}</View>}
+      ListHeaderComponent={<View style={[pageColumn, styles.header]}>{header}</View>}
+      ListFooterComponent={<View style={[pageColumn, { paddingBottom }]}>{footer}</View>}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_ANCHORING}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: space.md } });

@@ -1,0 +1,59 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { FirstSync } from '@/components/sync/FirstSync';
+import { OfflineBanner } from '@/components/sync/OfflineBanner';
+import type { StackRoutes } from '@/constants/routes';
+import { palette } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useSession } from '@/hooks/useSession';
+import { linksFor } from './links';
+import { ScreenStack } from './ScreenStack';
+import { SideRail } from './SideRail';
+
+// On the web this takes the tabs that are not showing out of the keyboard's reach.
+enableScreens();
+
+const THEME: Theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: palette.accent, background: palette.page } };
+
+/** `PurchaseOrders` becomes `Purchase orders`. */
+function pageTitle(routeName: string = 'Quotations'): string {
+  return routeName.replace(/\B[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+}
+
+export function AppScreens(): ReactElement {
+  const { phase } = useSession();
+  const inShop = phase === 'inShop';
+  const wide = useIsWide();
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const links = useMemo(() => linksFor(inShop), [inShop]);
+  const [tab, setTab] = useState<string>();
+
+  if (phase === 'starting') return <FirstSync />;
+
+  const noteTab = (): void => {
+    const tabs = navigation.getRootState()?.routes.find((route) => route.name === 'Tabs')?.state;
+    setTab(tabs?.routes[tabs.index ?? 0]?.name);
+  };
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      linking={links}
+      documentTitle={{ formatter: (_options, route) => pageTitle(route?.name) }}
+      onReady={noteTab}
+      onStateChange={noteTab}
+    >
+      <View style={styles.window}>
+        {inShop && wide && <SideRail current={tab} onOpen={(screen) => navigation.navigate('Tabs', { screen }, { pop: true })} />}
+        <View role="main" style={styles.main}>
+          {inShop && <OfflineBanner />}
+          <ScreenStack />
+        </View>
+      </View>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ window: { flex: 1, flexDirection: 'row' }, main: { flex: 1, minWidth: 0 } });

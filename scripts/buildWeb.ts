@@ -1,0 +1,19 @@
+// Builds the web app into dist/web, or into WEB_DIR.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { run } from './run';
+
+const COMPRESSIBLE = /\.(js|html|css|json|ttf|wasm)$/;
+
+async function precompress(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, process.env.WEB_DIR ? { params: { 1: 3 } } : {}));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+}
+
+const webDir = resolve(process.env.WEB_DIR ?? 'dist/web');
+await run(`npx expo export --platform web --output-dir "${webDir}"`, { cwd: 'app', env: { WEB_BASE_URL: '/app' } });
+const files = await readdir(webDir, { recursive: true });
+await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map((file) => precompress(join(webDir, file))));
