@@ -10,7 +10,14 @@ function project(platform) {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     // A platform's preset names no Babel preset of its own, and many packages ship untranspiled.
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } }],
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          presets: ['babel-preset-expo'],
+          plugins: ['dynamic-import-node'],
+          caller: { name: 'metro', bundler: 'metro', platform },
+        },
+      ],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@shopify|gifted-charts|'),
