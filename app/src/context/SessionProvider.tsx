@@ -1,7 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { PULL_EVERY_MS } from '@/config/sync';
+import { appShell } from '@/platform/appShell';
 import { deviceNetwork } from '@/platform/network';
+import { showToast } from '@/services/prompts';
 import { sessionActions } from '@/services/session/sessionActions';
 import { SessionKeeper, type SessionState } from '@/services/session/SessionKeeper';
 import type { DeviceStore } from '@/services/sync/DeviceStore';
@@ -9,8 +11,14 @@ import { loadSchemas } from '@/services/validation/validate';
 import { useStoreValue } from './useStoreValue';
 import { SessionContext, StoreContext, type SessionValue } from './sessionContexts';
 
-/** Long enough for the first screen to be drawn before validation is fetched and run. */
+/** Long enough for the first screen to be drawn before the rest of the app is fetched. */
 const WARM_UP_DELAY_MS = 300;
+
+function warmUp(): void {
+  // If this fails, the first save tries again and reports it.
+  loadSchemas().catch(() => undefined);
+  void appShell.keepOnDevice((restart) => showToast('A new version is ready', { action: { label: 'Reload', onPress: restart } }));
+}
 
 function newQueryClient(): QueryClient {
   // A screen that needs the server says at once that it is out of reach, rather than waiting for a link or retrying unseen.
@@ -31,7 +39,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const [hurried, setHurried] = useState<DeviceStore | null>(null);
   const actions = useMemo(() => sessionActions(keeper), [keeper]);
   const state = useSyncExternalStore(keeper.subscribe, () => keeper.state);
-  const { store, login, known } = state;
+  const { store, login } = state;
   const hasShop = useStoreValue(store, (open) => open.rows('shops').length > 0) ?? false;
   const synced = useStoreValue(store, (open) => open.status().firstSync === null);
   const offline = useStoreValue(store, (open) => open.status().offline);
@@ -39,14 +47,19 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const listedEmail = useStoreValue(store, (open) => open.row('members', open.replica.owner.uid)?.email);
   const phase = phaseOf(state, hasShop && (synced || hurried === store));
 
+  const drawn = phase !== 'starting';
+
   useEffect(() => keeper.start(), [keeper]);
 
   useEffect(() => {
-    if (!known) return undefined;
-    // If this fails, the first save tries again and reports it.
-    const timer = setTimeout(() => loadSchemas().catch(() => undefined), WARM_UP_DELAY_MS);
+    if (!drawn) return undefined;
+    const timer = setTimeout(warmUp, WARM_UP_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [known]);
+  }, [drawn]);
+
+  useEffect(() => {
+    if (store) void appShell.protectStorage();
+  }, [store]);
 
   // One user's answers from the server are never shown to the next.
   useEffect(() => (store ? () => queries.clear() : undefined), [queries, store]);

@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
-import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
-import { startingWith } from './keyRange.web';
+import { createStore, delMany, get } from 'idb-keyval';
+import { entriesUnder, putAll } from './indexedDb.web';
 import type { OpenPhotoFiles } from './photoFiles.types';
 
 const blobs = createStore('quotation-photos', 'blobs');
@@ -8,8 +8,8 @@ const urls = new Map<string, string>();
 
 export const openPhotoFiles: OpenPhotoFiles = (folder) => {
   const blobOf = async (name: string): Promise<Blob | null> => (await get<Blob>(folder + name, blobs)) ?? null;
-  const save = (name: string, bytes: ArrayBuffer): Promise<void> =>
-    set(folder + name, new Blob([bytes], { type: 'image/jpeg' }), blobs);
+  const save = (name: string, bytes: ArrayBuffer, durable: boolean): Promise<void> =>
+    putAll(blobs, [[folder + name, new Blob([bytes], { type: 'image/jpeg' })]], durable);
 
   return {
     async uri(name) {
@@ -24,17 +24,10 @@ export const openPhotoFiles: OpenPhotoFiles = (folder) => {
       return blob && fromByteArray(new Uint8Array(await blob.arrayBuffer()));
     },
     formFile: blobOf,
-    copyIn: async (name, fromUri) => save(name, await (await fetch(fromUri)).arrayBuffer()),
-    save,
-    list: () =>
-      blobs('readonly', async (store) => {
-        const range = startingWith(folder);
-        const [keys, values] = await Promise.all([
-          promisifyRequest(store.getAllKeys(range)),
-          promisifyRequest(store.getAll(range)),
-        ]);
-        return keys.map((key, index) => ({ name: String(key).slice(folder.length), bytes: values[index].size }));
-      }),
+    copyIn: async (name, fromUri) => save(name, await (await fetch(fromUri)).arrayBuffer(), true),
+    save: (name, bytes) => save(name, bytes, false),
+    list: async () =>
+      (await entriesUnder<Blob>(blobs, folder)).map(([key, blob]) => ({ name: key.slice(folder.length), bytes: blob.size })),
     async remove(names) {
       const keys = names.map((name) => folder + name);
       await delMany(keys, blobs);

@@ -1,3 +1,55 @@
-export function FirstSync(): null {
-  return null;
+import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState, Loading } from '@/components/ui/EmptyState';
+import { VStack } from '@/components/ui/Stacks';
+import { Txt } from '@/components/ui/Txt';
+import { palette, space } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { useSession } from '@/hooks/useSession';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+/** An ordinary start is over sooner, and shows none of this. */
+const BLANK_MS = 400;
+
+/** What is shown while the session's phase is `starting`. */
+export function FirstSync(): ReactElement {
+  const { account, openProblem, retryStart, skipFirstSync, signOut } = useSession();
+  const { firstSync, syncProblem } = useSyncStatus();
+  const retry = useAction();
+  const leave = useAction();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), BLANK_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const problem = openProblem ?? syncProblem;
+
+  return (
+    <ScrollView role="main" style={styles.page} contentContainerStyle={styles.centred}>
+      {(slow || problem) && (
+        <VStack aria-live="polite" style={styles.column}>
+          {problem ? (
+            <EmptyState icon="cloud-offline-outline" title="Your shop is not on this device yet" hint={problem} />
+          ) : (
+            <Loading what={firstSync ? 'Getting your shop ready to work offline' : 'Opening your shop'} />
+          )}
+          {!!firstSync?.done && (
+            <Txt variant="meta" align="center">
+              {firstSync.done.toLocaleString('en-US')} records so far
+            </Txt>
+          )}
+          {problem && <Button title="Try again" busy={retry.busy} onPress={() => retry.run(retryStart)} />}
+          {skipFirstSync && <Button kind="outline" title="Start with what is here" onPress={skipFirstSync} />}
+          {account && problem && <Button kind="link" title="Sign out" onPress={() => leave.run(signOut)} />}
+        </VStack>
+      )}
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page },
+  centred: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.lg },
+  column: { width: '100%', maxWidth: 380 },
+});

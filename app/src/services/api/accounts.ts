@@ -9,7 +9,7 @@ type LinkUse = { token: string; password: string };
 export interface AccountsApi {
   signUp(input: Credentials): Promise<Session>;
   signIn(input: Credentials): Promise<Session>;
-  requestReset(input: { email: string }): Promise<unknown>;
+  requestReset(input: { email: string }): Promise<{ sendsMail: boolean }>;
   finishReset(input: LinkUse): Promise<Session>;
   acceptInvite(input: LinkUse): Promise<Session>;
   signOut(): Promise<unknown>;

@@ -16,7 +16,8 @@ export interface SessionActions {
   setServerUrl(url: string): void;
   signUp(email: string, password: string): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
-  requestReset(email: string): Promise<void>;
+  /** `sendsMail` is false on a server that has no mail set up, whose operator prints the link. */
+  requestReset(email: string): Promise<{ sendsMail: boolean }>;
   finishReset(token: string, password: string): Promise<void>;
   acceptInvite(token: string, password: string): Promise<void>;
   openShop(input: ShopInput): Promise<void>;
@@ -66,7 +67,7 @@ export function sessionActions(keeper: SessionKeeper): SessionActions {
     },
     async requestReset(email) {
       const input = await validate('resetRequest', { email });
-      await shopApi({ serverUrl: address() }).accounts.requestReset(input);
+      return shopApi({ serverUrl: address() }).accounts.requestReset(input);
     },
     async finishReset(token, password) {
       const input = await validate('linkUse', { token, password });

@@ -20,6 +20,10 @@ interface Journal {
 const JOURNAL = 'journal';
 const JOURNAL_LENGTH = 20;
 
+function isUsersWork(key: string): boolean {
+  return key.startsWith(AREAS.writes) || key.startsWith(AREAS.uploads);
+}
+
 /**
  * One scope of the device's storage, and its mirror in memory. Memory changes only by following what is on disk, whether this
  * tab wrote it, another tab did, or a write failed halfway.
@@ -80,6 +84,7 @@ export class Ledger {
     try {
       await this.device.storage.write(
         all.map((step) => step.map(([key, value]): StoredChange => [this.scope + key, value && JSON.stringify(value)])),
+        { replaceable: !live.some(([key, value]) => value && isUsersWork(key)) },
       );
       this.journal = journal;
       this.problem = null;

@@ -51,6 +51,11 @@ export function isSending(write: Intent): boolean {
   return holdsContent(write) && write.body.status === 'sent';
 }
 
+/** The server refuses such an edit whatever is typed next: only the user can say whose version stays. */
+export function isDraftClash(problem: Problem | undefined): boolean {
+  return problem?.code === 'stale' || problem?.code === 'not_a_draft';
+}
+
 export function recordKey(resource: Resource, id: unknown): string {
   return `${resource}/${id}`;
 }

@@ -4,12 +4,9 @@ import { changesContent, patchedQuotation } from '@quotation/domain/records/quot
 import type { QuotationInput, QuotationPatch } from '@quotation/domain/schemas/quotation';
 import type { Step } from './Ledger';
 import type { Plan } from './plan';
-import { contentIn, holdsContent, isDraftEdit, type Intent, type QueuedWrite } from './queuedWrite';
+import { contentIn, holdsContent, isDraftClash, isDraftEdit, type Intent, type QueuedWrite } from './queuedWrite';
 import { answerIntent, draftIntent, editIntent, repriced, sendingIntent } from './quotationIntents';
 import { noticeAbout, writerOf, type Replica } from './replica';
-
-/** The server refuses these whatever is typed next: only the user can say whose version stays. */
-const CLASHES = ['stale', 'not_a_draft'];
 
 function nameOf(quotation: { number: string | null } | undefined): string {
   return quotation?.number ?? 'This quotation';
@@ -52,7 +49,7 @@ function patched(replica: Replica, quotation: Quotation, patch: QuotationPatch):
 /** Whole content that is saved after a refusal takes the place of what was refused. */
 function supersede({ queue }: Replica, stuck: readonly QueuedWrite[], after: Quotation, intent: Intent): Step[] {
   const [failed] = stuck;
-  if (!failed || (isDraftEdit(intent) && CLASHES.includes(failed.problem?.code ?? ''))) return [];
+  if (!failed || (isDraftEdit(intent) && isDraftClash(failed.problem))) return [];
   const edits = queue.drop(stuck.filter(isDraftEdit));
   if (failed.kind !== 'create') return edits;
   return [...edits, [queue.rewrite(failed, draftIntent(repriced(contentIn(failed), after)))]];
@@ -87,7 +84,8 @@ function draftFrom(replica: Replica, write: QueuedWrite, input: Partial<Quotatio
 /** The server answered `sent_elsewhere`: the write, and all that followed it, move to a quotation of their own. */
 export function planSentElsewhere(replica: Replica, sending: QueuedWrite): Step[] {
   const { queue, view } = replica;
-  const draft = draftFrom(replica, sending, { printedAsId: sending.id, createdAt: sending.body.at as string });
+  const printedAsId = contentIn(sending).printedAsId ?? sending.id;
+  const draft = draftFrom(replica, sending, { printedAsId, createdAt: sending.body.at as string });
   const { id } = draft;
   const answers = queue.of('quotations', sending.id).filter((write) => write.order > sending.order);
   const orders = [...queue.byRecord('purchase-orders').values()].flat().filter((write) => write.body.quotationId === sending.id);
@@ -101,7 +99,7 @@ export function planSentElsewhere(replica: Replica, sending: QueuedWrite): Step[
       ),
       noticeAbout(replica, { resource: 'quotations', id }, sentElsewhereMessage(view.row('quotations', sending.id))),
     ],
-    [queue.rewrite(sending, { id, effect: { ...sending.effect, updatedAt: draft.updatedAt } })],
+    [queue.rewrite(sending, { id, effect: { ...sending.effect, printedAsId, updatedAt: draft.updatedAt } })],
   ];
 }
 
