@@ -3,6 +3,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { buildServiceWorker } from './buildServiceWorker';
 import { run } from './run';
 
 const COMPRESSIBLE = /\.(js|html|css|json|ttf|wasm)$/;
@@ -15,5 +16,6 @@ async function precompress(file: string): Promise<void> {
 
 const webDir = resolve(process.env.WEB_DIR ?? 'dist/web');
 await run(`npx expo export --platform web --output-dir "${webDir}"`, { cwd: 'app', env: { WEB_BASE_URL: '/app' } });
+await buildServiceWorker(webDir);
 const files = await readdir(webDir, { recursive: true });
 await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map((file) => precompress(join(webDir, file))));
