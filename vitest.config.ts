@@ -2,6 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 const MINUTE = 60_000;
+// The Hermes VM is not published for Linux on Arm.
+const UNRUNNABLE = process.platform === 'linux' && process.arch !== 'x64' ? ['**/hermes.test.ts'] : [];
 
 export default defineConfig({
   resolve: { alias: { '@/': fileURLToPath(new URL('app/src/', import.meta.url)) } },
@@ -12,7 +14,10 @@ export default defineConfig({
       { extends: true, test: { name: 'unit', include: ['{domain,app}/src/**/*.test.ts'], exclude: ['**/*.phone.test.ts'] } },
       { extends: true, test: { name: 'server', include: ['server/src/**/*.test.ts'] } },
       { extends: true, test: { name: 'sync', include: ['tests/sync/**/*.test.ts'], testTimeout: 5 * MINUTE } },
-      { extends: true, test: { name: 'release', include: ['tests/release/**/*.test.ts'], testTimeout: 5 * MINUTE } },
+      {
+        extends: true,
+        test: { name: 'release', include: ['tests/{release,phone}/**/*.test.ts'], exclude: UNRUNNABLE, testTimeout: 5 * MINUTE },
+      },
       {
         extends: true,
         test: {

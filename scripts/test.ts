@@ -1,0 +1,58 @@
+// The whole check: `npm test`. Every step runs, and any failure fails the command.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startPostgres } from './postgres';
+import { run } from './run';
+import { installPackages, onPath } from './systemPackages';
+
+async function findTools(): Promise<void> {
+  const missing = [
+    ...(process.env.CHROMIUM || onPath('chromium') ? [] : ['chromium']),
+    ...(onPath('pdftoppm') ? [] : ['poppler-utils']),
+  ];
+  if (missing.length > 0) await installPackages(missing);
+}
+
+async function testOnPostgres(): Promise<void> {
+  const postgres = await startPostgres();
+  await run('npx vitest run --project server', { env: { TEST_DATABASE_URL: postgres.url } }).finally(() => postgres.stop());
+}
+
+/** Catches imports that only the web accepts. Hermes's compiler is not published for Arm. */
+async function exportPhoneBundles(): Promise<void> {
+  const folder = mkdtempSync(join(tmpdir(), 'quotation-bundles-'));
+  const bytecode = process.arch === 'x64' ? '' : '--no-bytecode';
+  await run(`npx expo export --platform android --platform ios ${bytecode} --output-dir "${folder}"`, { cwd: 'app' }).finally(
+    () => rmSync(folder, { recursive: true }),
+  );
+}
+
+const STEPS: Record<string, () => Promise<void>> = {
+  'Chromium and poppler': findTools,
+  Lint: () => run('npm run --silent lint'),
+  Types: () => run('npm run --silent types'),
+  Build: () => run('npm run --silent build'),
+  'Unit, server, sync and release tests': () =>
+    run('npx vitest run --project unit --project server --project sync --project release'),
+  'Server tests on PostgreSQL': testOnPostgres,
+  'Phone tests, iOS and Android': () => run('npx jest --maxWorkers=100%', { cwd: 'app' }),
+  'Browser tests': () => run('npx vitest run --project browser --maxWorkers=2'),
+  'Android and iOS bundles': exportPhoneBundles,
+};
+
+const summary: string[] = [];
+for (const [name, step] of Object.entries(STEPS)) {
+  console.log(`\n== ${name}`);
+  const started = performance.now();
+  const outcome = await step().then(
+    () => 'ok',
+    (error: Error) => {
+      console.error(error.message);
+      process.exitCode = 1;
+      return 'FAILED';
+    },
+  );
+  summary.push(`${outcome.padEnd(7)}${name} (${Math.round((performance.now() - started) / 1000)} s)`);
+}
+console.log(`\n${summary.join('\n')}`);
