@@ -16,7 +16,8 @@ test.for(batches.map((batch) => ({ batch, from: batch[0] })))(
   'three devices lose and double nothing, from seed $from',
   async ({ batch }) => {
     const failures = [];
-    for (const seed of batch) await simulate(server, seed).catch((error) => failures.push(`seed ${seed}: ${error.stack}`));
+    for (const seed of batch)
+      await simulate(server, seed, { restores: seed % 5 === 0 }).catch((error) => failures.push(`seed ${seed}: ${error.stack}`));
     expect(failures.join('\n\n')).toBe('');
   },
 );
@@ -34,7 +35,7 @@ test.for([
   { fault: 'no base version', found: /lost line/, tamper: (request) => changeBody(request, { baseUpdatedAt: undefined }) },
 ])('the simulation catches a device that sends $fault', async ({ found, tamper }) => {
   const search = async () => {
-    for (let seed = 1; seed <= 200; seed++) await simulate(server, seed, tamper);
+    for (let seed = 1; seed <= 200; seed++) await simulate(server, seed, { tamper });
   };
   await expect(search()).rejects.toThrow(found);
 });

@@ -1,4 +1,6 @@
 import axios, { AxiosHeaders, type AxiosResponse } from 'axios';
+import { sql } from 'kysely';
+import { SHOP_TABLES } from '../../../server/src/db/tables';
 import { setImmediate } from 'node:timers/promises';
 import type { Storage } from '../../../server/src/db/storage';
 import { buildTestApp, openMemoryStorage } from '../../support/server';
@@ -33,6 +35,21 @@ export class SimServer {
     await this.quiet();
     await this.running.app.close();
     this.running = this.build();
+  }
+
+  /** Gives the way to put the shop back as it is now, under a new epoch, as restoring a backup does. */
+  async backUp(shopId: string): Promise<() => Promise<void>> {
+    const { db } = this.storage;
+    const tables: { name: (typeof SHOP_TABLES)[number]; rows: never[] }[] = [];
+    for (const name of SHOP_TABLES)
+      tables.push({ name, rows: await db.selectFrom(name).selectAll().where('shop_id', '=', shopId).execute() });
+    return () =>
+      db.transaction().execute(async (tx) => {
+        await sql`pragma defer_foreign_keys = on`.execute(tx);
+        for (const { name } of [...tables].reverse()) await tx.deleteFrom(name).where('shop_id', '=', shopId).execute();
+        for (const { name, rows } of tables) if (rows.length > 0) await tx.insertInto(name).values(rows).execute();
+        await tx.updateTable('shops').set({ epoch: 'restored' }).where('id', '=', shopId).execute();
+      });
   }
 
   async close(): Promise<void> {

@@ -82,7 +82,7 @@ export class SimUser {
   }
 
   private async editProduct(store: DeviceStore): Promise<void> {
-    const id = this.dice.pick(store.rows('products'))?.id;
+    const id = this.dice.pick(store.rows('products').slice(0, this.dice.chance(60) ? 1 : undefined))?.id;
     if (!id) return;
     const [field = 'brand', value] = [OWN_FIELDS[this.device], this.mark()];
     this.promises.lift(this.device, id, 'the field');
@@ -111,6 +111,7 @@ export class SimUser {
     this.promises.noteAuthor(id, this.device);
     const { updatedAt } = await store.create('quotations', { id, customerId, lines: [line] });
     this.promiseLine(id, line);
+    this.promise(id, 'the record', ({ quotations }) => quotations.some((one) => one.id === id));
     this.editor = { id, baseUpdatedAt: updatedAt, customerId, lines: [line] };
   }
 

@@ -16,12 +16,13 @@ import { SimUser } from './SimUser';
 const STEPS = 70;
 const MOST_ROUNDS_TO_SETTLE = 12;
 
-/** An owner and two salespeople, in a shop that has a customer and a draft for them to fight over. */
+/** An owner and two salespeople, in a shop that has a customer, a product and a draft for them to fight over. */
 async function openShop(server: SimServer, dice: Dice): Promise<{ token: string; staff: [email: string, session: Session][] }> {
   const [email, shopId, customerId] = [`${dice.id()}@example.com`, dice.id(), dice.id()];
   const { token } = await server.call<Session>('POST', '/auth/signup', undefined, { email, password: PASSWORD });
   await server.call('POST', '/shops', token, { id: shopId, name: 'Test Tiles', taxPct: 18 });
   await server.call('POST', '/customers', token, { id: customerId, name: 'Meera' });
+  await server.call('POST', '/products', token, { id: dice.id(), name: 'Tile', price: 5 });
   const lines = [{ nameSnapshot: 'First', unit: 'box', unitPrice: 50, qty: 1 }];
   await server.call('POST', '/quotations', token, { id: dice.id(), customerId, lines });
   const staff: [string, Session][] = [
@@ -55,14 +56,21 @@ async function assertEqualsServer(store: DeviceStore, server: Everything): Promi
     assert.deepEqual(await store.lookUp('quotations', record.id), { state: 'ready', record });
 }
 
-/** Runs one seed, and throws if anything was lost, doubled or left different. `tamper` plants a fault in each request. */
+interface Variation {
+  /** Plants a fault in each request. */
+  tamper?: (request: Request) => void;
+  /** Midway, the server goes back to an earlier backup. */
+  restores?: boolean;
+}
+
+/** Runs one seed, and throws if anything was lost, doubled or left different. */
 export async function simulate(
   server: SimServer,
   seed: number,
-  tamper: (request: Request) => void = () => undefined,
+  { tamper = () => undefined, restores }: Variation = {},
 ): Promise<void> {
   const dice = new Dice(seed);
-  const promises = new Promises();
+  const promises = new Promises(restores);
   const network = new SimNetwork(server, dice, tamper);
   server.rewindClock();
   const { token, staff } = await openShop(server, dice);
@@ -70,6 +78,9 @@ export async function simulate(
     device: new SimDevice(index, email, session, { server, network, dice }),
     user: new SimUser(index, dice, promises),
   }));
+  const backUpAt = restores ? dice.below(STEPS / 2) : -1;
+  const restoreAt = STEPS / 2 + dice.below(STEPS / 2);
+  let restore: (() => Promise<void>) | undefined;
   const restartAt = dice.below(STEPS * 8);
   for (const { device } of people) device.diskBadness = dice.pick([0, 3, 15]) ?? 0;
 
@@ -87,17 +98,23 @@ export async function simulate(
     }
     if (dice.chance(8)) device.online = !device.online || dice.chance(30);
     if (dice.chance(4)) device.crash();
-    if (dice.chance(1)) await device.revokeToken();
+    if (dice.chance(1) && !restores) await device.revokeToken();
     if (step === restartAt) await server.restart();
     if (dice.chance(50)) network.releaseOne();
     await server.quiet();
+    if (step === backUpAt) restore = await server.backUp(store.replica.owner.shopId);
+    if (step === restoreAt && restore) {
+      await restore();
+      server.now += 60_000;
+    }
   }
 
   for (const { device } of people) Object.assign(device, { online: true, diskBadness: 0 });
   await network.heal();
-  for (let round = 0, calm = false; !calm; round++) {
+  // A device can find records to give back in a round that began calm, which the others then have to pull.
+  for (let round = 0, calmRounds = 0; calmRounds < (restores ? 2 : 1); round++) {
     assert.ok(round < MOST_ROUNDS_TO_SETTLE, 'Writes still wait on a good link');
-    calm = true;
+    let calm = true;
     for (const { device, user } of people) {
       await device.wake();
       for (const store of device.stores) {
@@ -108,6 +125,7 @@ export async function simulate(
         if (finished) for (const unsent of store.unsent()) await user.settle(store, unsent);
       }
     }
+    calmRounds = calm ? calmRounds + 1 : 0;
   }
 
   const everything = await readServer(server, token);

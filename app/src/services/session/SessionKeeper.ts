@@ -54,10 +54,8 @@ export class SessionKeeper {
   readonly reload = (): Promise<void> =>
     this.inTurn(async () => {
       const saved = await readSession();
-      await this.adopt({
-        serverUrl: deviceNetwork.origin ?? saved?.serverUrl ?? BUILT_IN_SERVER_URL,
-        login: saved?.login ?? null,
-      });
+      const serverUrl = deviceNetwork.origin ?? saved?.serverUrl ?? BUILT_IN_SERVER_URL;
+      await this.adopt({ serverUrl, login: saved?.login ?? null }).catch(this.report);
     });
 
   /** For calls that do not go through a store. */
@@ -75,8 +73,7 @@ export class SessionKeeper {
     return this.inTurn(async () => {
       await writeSession(session);
       thisDevice.tabs?.announce(TOPIC);
-      const sameUser = session.login?.account.uid === this.state.login?.account.uid;
-      await this.adopt(session, sameUser ? 'nothing' : 'cache');
+      await this.adopt(session);
       this.publish({ expired: false });
     });
   }
@@ -110,15 +107,16 @@ export class SessionKeeper {
       if (saved && saved.token !== token) return;
       this.publish({ expired: true });
       await this.leaveNow('cache');
-    }).catch((error) => this.publish({ openProblem: problemOf(error).message }));
+    }).catch(this.report);
   }
 
-  private async adopt(session: SavedSession, erase: Erase = 'nothing'): Promise<void> {
+  private async adopt(session: SavedSession, erase: Erase = 'cache'): Promise<void> {
     const { serverUrl, login } = session;
     const shopId = login?.account.shopId;
     if (this.state.store && this.open && login?.token === this.state.login?.token) return this.publish(session);
+    const sameUser = login?.account.uid === this.state.login?.account.uid;
     this.publish({ ...session, known: true, store: null, openProblem: null });
-    await this.closeStore(erase);
+    await this.closeStore(sameUser ? 'nothing' : erase);
     if (!login || !shopId) return;
     const { token, account } = login;
     const store = new DeviceStore(
@@ -130,7 +128,7 @@ export class SessionKeeper {
     try {
       await store.load();
     } catch (error) {
-      return this.publish({ openProblem: problemOf(error).message });
+      return this.report(error);
     }
     this.publish({ store });
     this.open.stopSyncing = keepInSync(store, deviceNetwork, token);
@@ -142,6 +140,8 @@ export class SessionKeeper {
     open?.stopSyncing?.();
     await open?.store.close(erase);
   }
+
+  private readonly report = (error: unknown): void => this.publish({ openProblem: problemOf(error).message });
 
   private publish(changes: Partial<SessionState>): void {
     this.state = { ...this.state, ...changes };

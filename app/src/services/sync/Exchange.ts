@@ -20,6 +20,7 @@ async function allOf(tasks: Promise<void>[]): Promise<void> {
 
 /** Moves records between the device and the server when asked to. Each method says whether it finished, and never rejects. */
 export class Exchange {
+  /** The last failure since everything was last in sync. */
   problem: string | null = null;
   /** Quotations and orders that were opened, which are held until the app closes however old they are. */
   readonly opened = new Set<string>();
@@ -54,6 +55,7 @@ export class Exchange {
       await this.pulls.shops();
       await allOf([this.sendQueue(), ...RESOURCES.filter((name) => name !== 'shops').map((name) => this.pulls[name]())]);
       await trimToWindow(this.replica, this.opened);
+      this.problem = null;
     }),
   );
 
@@ -65,7 +67,6 @@ export class Exchange {
         await this.sendQueue();
         await work();
       });
-      this.problem = null;
       return true;
     } catch (error) {
       this.problem = problemOf(error).message;

@@ -8,7 +8,7 @@ import { isLined, perResource, rowOf, type AnyRecord } from './resources';
 import type { Row } from './types';
 
 /** Few enough that changing a row rewrites little, and enough that start-up reads few keys. */
-const ROWS_PER_CHUNK = 200;
+const ROWS_PER_CHUNK = 100;
 
 interface Table {
   rows: Map<string, Stamped>;

@@ -36,8 +36,8 @@ function edit<T extends AnyRecord, P extends object>(
 ): Plan {
   const { id } = before;
   const body: Fields = differences(before, patch);
-  if (Object.keys(body).length === 0) return { id, steps: [] };
-  const effect = differences(before, apply(before, body as Partial<P>));
+  const effect = Object.keys(body).length > 0 ? differences(before, apply(before, body as Partial<P>)) : {};
+  if (Object.keys(effect).length === 0) return { id, steps: [] };
   const from = body.status ? (before as { status?: string }).status : undefined;
   const intent: Intent = { resource, id, kind: 'update', body, effect, from };
   return { id, steps: [[replica.queue.add(intent)], ...mend(replica, resource, id, body)] };
