@@ -13,6 +13,8 @@ export class SimNetwork {
   /** The share of calls that meet a fault, in percent. */
   badness: number;
   private readonly held: (() => void)[] = [];
+  /** These arrive only when the link heals. */
+  private readonly stragglers: (() => void)[] = [];
 
   constructor(
     private readonly server: SimServer,
@@ -32,7 +34,7 @@ export class SimNetwork {
       () => this.hold().then(deliver),
       () => deliver().then((response) => this.hold().then(() => response)),
       // The first copy of a repeated request can arrive long after the second.
-      () => (void this.hold().then(deliver), deliver()),
+      () => (void this.hold(this.dice.chance(50) ? this.stragglers : this.held).then(deliver), deliver()),
       () => (void this.hold().then(deliver), Promise.reject(Object.assign(new Error('Timed out'), { code: 'ETIMEDOUT' }))),
       async () => refusal(request, this.dice.pick([429, 500, 503]) ?? 500),
     ];
@@ -46,13 +48,14 @@ export class SimNetwork {
   async heal(): Promise<void> {
     this.badness = 0;
     await this.server.quiet();
+    this.held.push(...this.stragglers);
     while (this.held.length > 0) {
       this.releaseOne();
       await this.server.quiet();
     }
   }
 
-  private hold(): Promise<void> {
-    return new Promise((release) => this.held.push(release));
+  private hold(among: (() => void)[] = this.held): Promise<void> {
+    return new Promise((release) => among.push(release));
   }
 }

@@ -14,9 +14,7 @@ export function mediaApi(call: Call): MediaApi {
       const data = new FormData();
       data.append('id', path.replace(/\.jpg$/, ''));
       data.append('file', file as Blob, path);
-      // Without this header axios labels the phone's form as URL-encoded, which Android refuses. Each platform adds the boundary.
-      const headers = { 'Content-Type': 'multipart/form-data' };
-      return call({ method: 'POST', url: '/media', data, headers, timeout: UPLOAD_TIMEOUT_MS, quiet: true });
+      return call({ method: 'POST', url: '/media', data, timeout: UPLOAD_TIMEOUT_MS, quiet: true });
     },
     download: (path, size) =>
       call({
