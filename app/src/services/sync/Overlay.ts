@@ -75,9 +75,11 @@ export class Overlay {
   private list<R extends Resource>(resource: R): Row<R>[] {
     const stored = this.cache.rows(resource);
     const queued = this.queue.byRecord(resource);
-    if (queued.size === 0 && this.queue.byRecord('purchase-orders').size === 0) return [...stored.values()];
-    const ids = [...stored.keys(), ...[...queued.keys()].filter((id) => !stored.has(id))];
-    return ids.map((id) => this.row(resource, id)).filter((row) => row !== undefined);
+    const changed = [...stored.values()].map((row) =>
+      queued.has(row.id) || this.unsentOrderOf(resource, row.id) ? this.row(resource, row.id) : row,
+    );
+    const added = [...queued.keys()].filter((id) => !stored.has(id)).map((id) => this.row(resource, id));
+    return changed.concat(added).filter((row) => row !== undefined);
   }
 
   private unsentOrderOf(resource: Resource, id: string): string | undefined {

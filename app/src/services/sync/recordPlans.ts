@@ -43,18 +43,10 @@ function edit<T extends AnyRecord, P extends object>(
   return { id, steps: [[replica.queue.add(intent)], ...mend(replica, resource, id, body)] };
 }
 
-const skuKeys = new WeakMap<Product, string>();
-
-function skuKeyOf(product: Product): string {
-  const key = skuKeys.get(product) ?? skuKey(product.sku);
-  skuKeys.set(product, key);
-  return key;
-}
-
 function withFreeSku({ view }: Replica, product: Product, before?: Product): Product {
-  const key = skuKeyOf(product);
-  if (before && skuKeyOf(before) === key) return product;
-  const holder = view.rows('products').find((other) => skuKeyOf(other) === key);
+  const key = skuKey(product.sku);
+  if (before && skuKey(before.sku) === key) return product;
+  const holder = view.rows('products').find((other) => skuKey(other.sku) === key);
   if (!holder) return product;
   throw conflict('sku_taken', `This SKU is already used by ${holder.name}${holder.archived ? ' (archived)' : ''}`, 'sku');
 }
