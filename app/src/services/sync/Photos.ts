@@ -16,6 +16,7 @@ export class Photos implements PhotoLibrary {
   /** Those that a document waits for do not queue behind a list's. */
   private readonly limits = { asked: pLimit(DOWNLOADS_AT_ONCE), watched: pLimit(DOWNLOADS_AT_ONCE) };
   private readonly unmet = new Set<() => void>();
+  private turn: Promise<void> | undefined;
   private closed = false;
 
   constructor(
@@ -70,6 +71,7 @@ export class Photos implements PhotoLibrary {
       // A row that has scrolled away by its turn costs no download.
       if (!(await this.onDevice(name))) await this.limits.watched(() => watching && this.download(path, size));
       const uri = await this.onDevice(name);
+      await this.together();
       if (!watching || this.closed) return;
       if (uri) return listener();
       // A colleague's product can arrive before its photo does.
@@ -138,6 +140,11 @@ export class Photos implements PhotoLibrary {
 
   close(): void {
     this.closed = true;
+  }
+
+  /** Photos that arrive at once are drawn at once. React gives up after 50 redraws in a row. */
+  private together(): Promise<void> {
+    return (this.turn ??= new Promise<void>((resolve) => setTimeout(resolve)).then(() => (this.turn = undefined)));
   }
 
   private async onDevice(name: string): Promise<string | null> {
