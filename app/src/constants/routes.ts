@@ -21,8 +21,8 @@ export type StackRoutes = {
   ProductEdit: { id?: string } | undefined;
   /** `id` is a product to start with. */
   Tags: { id?: string } | undefined;
-  /** `id` is the working copy's, which is also the quotation's. */
-  Editor: { id: string };
+  /** `id` is the working copy's, which is also the quotation's. `line` is a line to open. */
+  Editor: { id: string; line?: string };
   Quotation: { id: string };
   Customers: undefined;
   Customer: { id: string };
