@@ -24,7 +24,6 @@ export function QuotationListCard({ quotation, onPress }: { quotation: Row<'quot
         <Txt grow variant="amount" numberOfLines={1} color={quotation.number ? palette.accent : palette.inkMuted}>
           {showDocumentNumber(quotation.number)}
         </Txt>
-        <WriteMark resource="quotations" id={quotation.id} />
         <QuotationStatusPill status={statusOn(quotation, today)} />
       </HStack>
       <Hairline />
@@ -45,6 +44,7 @@ export function QuotationListCard({ quotation, onPress }: { quotation: Row<'quot
           {showMoney(quotation.total, shop.currency)}
         </Txt>
       </HStack>
+      <WriteMark compact resource="quotations" id={quotation.id} />
     </Card>
   );
 }

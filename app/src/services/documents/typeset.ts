@@ -10,6 +10,8 @@ export interface Face {
 /** A letter with its marks, and in Indian scripts the consonants that a virama joins to it. */
 const SYLLABLE = /[^](?:[\u094D\u09CD\u0A4D\u0ACD\u0B4D\u0C4D\u0CCD\u0D4D\u200D]+[^]|[\p{M}\u200C])*/gu;
 const UNPRINTABLE = /[\0-\x08\x0E-\x1F\x7F-\x9F\xAD\u200B\uFEFF]/g;
+/** Kerning pushes a few pairs of letters apart. */
+const KERNING = 1.015;
 const SPACES = /[^\S\xA0]+/;
 
 function wordsOf(text: string): string[] {
@@ -17,7 +19,7 @@ function wordsOf(text: string): string[] {
 }
 
 export function widthOf(text: string, { size, weight }: Face): number {
-  return advanceOf(text, weight) * size;
+  return advanceOf(text, weight) * size * KERNING;
 }
 
 /** Fills lines with whole pieces. A piece wider than a line gets one to itself. */
