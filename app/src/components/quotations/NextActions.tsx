@@ -32,7 +32,7 @@ export function NextActions({ quotation }: { quotation: Quotation }): ReactEleme
       )}
       {mayBecome(status, 'sent') && (
         <HStack align="stretch">
-          <Button grow kind="tint" icon="create-outline" title="Edit" onPress={() => editor.edit(quotation)} />
+          <Button grow kind="outline" icon="create-outline" title="Edit" onPress={() => editor.edit(quotation)} />
           <Button grow icon="paper-plane-outline" title="Mark sent" disabled={unsaved} onPress={() => void run(markSent)} />
         </HStack>
       )}

@@ -29,7 +29,7 @@ export function OrderButtons({ quotation }: { quotation: Quotation }): ReactElem
         onPress={() => void run(create)}
       />
       {purchaseOrderId !== null && (
-        <Button kind="tint" title={`Open ${order?.number ?? 'the order'}`} onPress={() => open(purchaseOrderId)} />
+        <Button kind="outline" title={`Open ${order?.number ?? 'the order'}`} onPress={() => open(purchaseOrderId)} />
       )}
     </HStack>
   );

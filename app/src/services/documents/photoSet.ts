@@ -1,7 +1,7 @@
 import { shrinkJpeg } from '@/platform/shrinkJpeg';
-import type { PhotoLibrary } from '@/services/sync/types';
 
 const PHOTO_WAIT_MS = 10_000;
+const ASK_AGAIN_MS = 1000;
 /** Leaves room under 1 MB for the fonts and the text. Past 30 photos and a logo, the file grows with their number. */
 const PHOTO_BYTES = 850_000;
 const BUDGETED_PHOTOS = 31;
@@ -15,6 +15,11 @@ const STEPS = [
 const REMEMBERED_PHOTOS = 300;
 /** Stored photos never change, so one that was shrunk for a preview serves the PDF too. */
 const shrunk = new Map<string, string>();
+
+export interface PhotoSource {
+  thumbBase64(path: string): Promise<string | null>;
+  isOffline(): boolean;
+}
 
 export interface PhotoProgress {
   done: number;
@@ -36,10 +41,10 @@ async function withinBudget(path: string, thumb: string, budget: number): Promis
   return jpeg;
 }
 
-/** Small JPEGs in base64 by path: those that could be had within ten seconds. */
+/** Small JPEGs in base64 by path: those that could be had within ten seconds. Offline, nothing is waited for. */
 export async function gatherPhotos(
   paths: readonly string[],
-  library: Pick<PhotoLibrary, 'thumbBase64'>,
+  source: PhotoSource,
   onProgress: (progress: PhotoProgress) => void,
 ): Promise<Map<string, string>> {
   const budget = PHOTO_BYTES / Math.min(paths.length, BUDGETED_PHOTOS);
@@ -48,7 +53,12 @@ export async function gatherPhotos(
   let waiting = true;
 
   async function fetchThumb(path: string): Promise<void> {
-    const thumb = await library.thumbBase64(path);
+    let thumb = await source.thumbBase64(path);
+    // A colleague's photo may still be on its way to the server.
+    while (!thumb && waiting && !source.isOffline()) {
+      await new Promise((resolve) => setTimeout(resolve, ASK_AGAIN_MS));
+      thumb = await source.thumbBase64(path);
+    }
     if (!thumb || !waiting) return;
     thumbs.set(path, thumb);
     onProgress({ done: thumbs.size, total: paths.length });

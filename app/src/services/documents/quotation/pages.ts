@@ -33,7 +33,8 @@ export async function quotationPages(
   const printable = printableOf(quotation, { shop, customer, date: dayOf(new Date().toISOString(), shop.timeZone) });
   const paths = photoPathsOf(printable);
   const numbered = numberWaitMs > 0 && store.awaitNumber(quotation.id, numberWaitMs);
-  const photos = await gatherPhotos(paths, store.photos, (progress) => onStep({ waitingFor: 'photos', ...progress }));
+  const source = { thumbBase64: (path: string) => store.photos.thumbBase64(path), isOffline: () => store.status().offline };
+  const photos = await gatherPhotos(paths, source, (progress) => onStep({ waitingFor: 'photos', ...progress }));
   onStep({ waitingFor: 'number' });
   await numbered;
   onStep({ waitingFor: 'pages' });
