@@ -1,0 +1,15 @@
+// Plain JavaScript, because Node starts a worker from the file as it is.
+import Sqlite from 'better-sqlite3';
+import { parentPort, workerData } from 'node:worker_threads';
+
+const connection = new Sqlite(workerData, { readonly: true });
+
+parentPort.on('message', ({ sql, parameters, port }) => {
+  try {
+    port.postMessage({ rows: connection.prepare(sql).all(parameters) });
+  } catch ({ code, message }) {
+    port.postMessage({ failure: { code, message } });
+  }
+  port.close();
+});
+parentPort.postMessage('ready');

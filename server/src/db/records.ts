@@ -1,0 +1,91 @@
+import type { Records, Resource } from '@quotation/domain/api';
+import { sql } from 'kysely';
+import type { Db, RecordRow, Tables } from './tables';
+
+export const TABLE_OF = {
+  shops: 'shops',
+  members: 'members',
+  products: 'products',
+  customers: 'customers',
+  quotations: 'quotations',
+  'purchase-orders': 'purchase_orders',
+} as const satisfies Record<Resource, keyof Tables>;
+
+/** The columns that a resource's table has beyond those of every record. */
+export type OwnColumns<R extends Resource> = Omit<Tables[(typeof TABLE_OF)[R]], keyof RecordRow>;
+
+/** Queries here use only the columns of every record, which are all that `customers` has. */
+function tableOf(resource: Resource): 'customers' {
+  return TABLE_OF[resource] as 'customers';
+}
+
+export async function findRecord<R extends Resource>(
+  db: Db,
+  resource: R,
+  shopId: string,
+  id: string,
+): Promise<Records[R] | undefined> {
+  const row = await db
+    .selectFrom(tableOf(resource))
+    .select('doc')
+    .where('id', '=', id)
+    .where('shop_id', '=', shopId)
+    .executeTakeFirst();
+  return row && JSON.parse(row.doc);
+}
+
+export async function hasAnyRecord(db: Db, resource: Resource, shopId: string): Promise<boolean> {
+  return !!(await db.selectFrom(tableOf(resource)).select('id').where('shop_id', '=', shopId).limit(1).executeTakeFirst());
+}
+
+/** False when the id is taken, in any shop. */
+export async function insertRow(db: Db, resource: Resource, row: RecordRow): Promise<boolean> {
+  const result = await db
+    .insertInto(tableOf(resource))
+    .values(row)
+    .onConflict((clash) => clash.column('id').doNothing())
+    .executeTakeFirstOrThrow();
+  return result.numInsertedOrUpdatedRows === 1n;
+}
+
+export async function updateRow(
+  db: Db,
+  resource: Resource,
+  shopId: string,
+  id: string,
+  columns: Partial<RecordRow>,
+): Promise<void> {
+  await db.updateTable(tableOf(resource)).set(columns).where('id', '=', id).where('shop_id', '=', shopId).execute();
+}
+
+export function changedRows(
+  db: Db,
+  resource: Resource,
+  shopId: string,
+  since: number,
+  limit: number,
+): Promise<Pick<RecordRow, 'doc' | 'updated_at'>[]> {
+  return db
+    .selectFrom(tableOf(resource))
+    .select(['doc', 'updated_at'])
+    .where('shop_id', '=', shopId)
+    .where('updated_at', '>', since)
+    .orderBy('updated_at')
+    .limit(sql.lit(limit))
+    .execute();
+}
+
+export async function productWithSku(db: Db, shopId: string, key: string): Promise<Records['products'] | undefined> {
+  const row = await db
+    .selectFrom('products')
+    .select('doc')
+    .where('shop_id', '=', shopId)
+    .where('sku_key', '=', key)
+    .executeTakeFirst();
+  return row && JSON.parse(row.doc);
+}
+
+export async function membersWithEmail(db: Db, shopId: string, email: string): Promise<Records['members'][]> {
+  const rows = await db.selectFrom('members').select('doc').where('shop_id', '=', shopId).where('email', '=', email).execute();
+  return rows.map(({ doc }) => JSON.parse(doc));
+}

@@ -1,0 +1,34 @@
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+
+const SELF = "'self'";
+const MADE_ON_THE_DEVICE = ['data:', 'blob:'];
+
+const directives = {
+  defaultSrc: ["'none'"],
+  // The QR decoder is WebAssembly.
+  scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+  // react-native-web writes its styles into the page.
+  styleSrc: [SELF, "'unsafe-inline'"],
+  imgSrc: [SELF, ...MADE_ON_THE_DEVICE],
+  fontSrc: [SELF, ...MADE_ON_THE_DEVICE],
+  connectSrc: [SELF, ...MADE_ON_THE_DEVICE],
+  mediaSrc: [SELF, 'blob:'],
+  frameSrc: [SELF, 'blob:'],
+  workerSrc: [SELF],
+  manifestSrc: [SELF],
+  baseUri: [SELF],
+  formAction: [SELF],
+  frameAncestors: [SELF],
+};
+
+export function setSecurityHeaders(app: FastifyInstance, overTls: boolean): void {
+  app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives },
+    strictTransportSecurity: overTls && { includeSubDomains: false },
+  });
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.header('permissions-policy', 'camera=(self), microphone=(), geolocation=()');
+    done();
+  });
+}

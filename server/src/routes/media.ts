@@ -1,0 +1,56 @@
+import multipart from '@fastify/multipart';
+import { invalid } from '@quotation/domain/errors';
+import { LIMITS } from '@quotation/domain/limits';
+import { oneOf, photoPath, uuid } from '@quotation/domain/schemas/fields';
+import { parseInput } from '@quotation/domain/schemas/parse';
+import type { FastifyRequest } from 'fastify';
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { codeOf } from '../db/failures';
+import type { Backend } from '../services/backend';
+import { readPhoto, storePhoto } from '../services/photos';
+import { Refusal } from '../services/refusals';
+import { staffOf } from '../services/sessions';
+import type { Api } from './api';
+import { unlessBlank } from './listQueries';
+
+const tags = ['media'];
+const FORM = 'Send the photo as multipart/form-data, with one `file` and an optional `id`';
+const formFields = z.object({ id: unlessBlank(uuid()) });
+
+async function readForm(request: FastifyRequest): Promise<{ id?: unknown; file?: Buffer }> {
+  const form: { id?: unknown; file?: Buffer } = {};
+  try {
+    for await (const part of request.parts()) {
+      if (part.type === 'file') form.file = await part.toBuffer();
+      else if (part.fieldname === 'id') form.id = part.value;
+    }
+  } catch (error) {
+    if (codeOf(error) !== 'FST_REQ_FILE_TOO_LARGE') throw invalid('file', FORM);
+    throw new Refusal(413, { code: 'too_large', message: 'A photo can be at most 1 MB', field: 'file' });
+  }
+  return form;
+}
+
+export function mediaRoutes(api: Api, backend: Backend): void {
+  api.register(async (uploads) => {
+    await uploads.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 4, fieldSize: 200 } });
+    uploads.post('/media', { schema: { tags, summary: 'Store a JPEG' }, config: { success: 201 } }, async (request) => {
+      const { file, ...fields } = await readForm(request);
+      if (!file) throw invalid('file', FORM);
+      const { id = randomUUID() } = parseInput(formFields, fields);
+      return { path: await storePhoto(backend, staffOf(request.caller).shopId, id, file) };
+    });
+  });
+
+  const schema = {
+    tags,
+    summary: 'Get a photo, or its 400 px thumbnail',
+    params: z.object({ path: photoPath }),
+    querystring: z.object({ size: unlessBlank(oneOf('size', ['full', 'thumb'])) }),
+  };
+  api.get('/media/:path', { schema }, async ({ caller, params, query }, reply) => {
+    const photo = await readPhoto(backend, staffOf(caller).shopId, params.path, query.size ?? 'full');
+    return reply.type('image/jpeg').send(photo);
+  });
+}
