@@ -109,9 +109,15 @@ export function termsForFinalPrice(lines: readonly LineFigures[], target: number
 
 /** What the customer saves, tax included, through line discounts and the quotation's discount. */
 export function savingOf(lines: readonly PriceTerms[], terms: FooterTerms & { taxPct: number }): number {
-  const listed = sumLines(lines.map((line) => figureLine({ ...line, lineDiscountPct: 0 }, terms.taxPct)));
-  const quoted = sumLines(lines.map((line) => figureLine(line, terms.taxPct)));
-  return plain(roundMoney(listed.gross).minus(discounter(quoted.subtotal, terms)(quoted.gross)));
+  const listed = lines.map((line) => figureLine({ ...line, lineDiscountPct: 0 }, terms.taxPct));
+  const quoted = lines.map((line) => figureLine(line, terms.taxPct));
+  return savingBetween(listed, quoted, terms);
+}
+
+/** The same for lines already worked out, without and with their discounts. */
+export function savingBetween(listed: readonly LineFigures[], quoted: readonly LineFigures[], terms: FooterTerms): number {
+  const { subtotal, gross } = sumLines(quoted);
+  return plain(roundMoney(sumLines(listed).gross).minus(discounter(subtotal, terms)(gross)));
 }
 
 /** Boxes to load. An opened box counts as one. */
