@@ -86,3 +86,14 @@ test('on a link too weak for a full page, pages shrink until they get through', 
   for (let tries = 0; tries < 4; tries++) await store.refresh();
   expect(store.status()).toMatchObject({ firstSync: null, syncProblem: null });
 });
+
+test('rows that are left with no cursor are checked against the server, not trusted', async () => {
+  const { a, draft, quotations } = await server.shop();
+  const stray = { ...draft, id: randomUUID(), number: 'QT-0009' };
+  const { ledger, cache, cursors } = a.store.replica;
+  await ledger.transact(() =>
+    ledger.commit([...cache.change('quotations', [stray]), cursors.all().map(([name]) => cursors.drop(name))]),
+  );
+  await a.store.refresh();
+  expect(ids(await quotations())).toEqual(ids([draft, stray]));
+});

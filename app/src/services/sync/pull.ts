@@ -2,7 +2,7 @@ import type { Records, Resource } from '@quotation/domain/api';
 import { unlessAbsent } from '@/services/api/ApiError';
 import type { RecordsApi } from '@/services/api/records';
 import { ServerRestored, type Cursor, type PageReader, type Reading } from './cursor';
-import type { Replica } from './replica';
+import { belongsTo, type Replica } from './replica';
 import { sameValue } from './resources';
 
 function ahead(reading: Promise<Reading>): Promise<Reading> {
@@ -16,7 +16,7 @@ function storePage(replica: Replica, resource: Resource, from: Cursor | undefine
   const { ledger, cursors, cache } = replica;
   return ledger.transact(async () => {
     if (!sameValue(cursors.get(resource), from)) return false;
-    if (cursors.all().some(([, held]) => held.epoch !== cursor.epoch)) throw new ServerRestored();
+    if (!belongsTo(replica, cursor.epoch)) throw new ServerRestored();
     await ledger.commit([...cache.putNewer(resource, items), sameValue(cursor, from) ? [] : [cursors.put(resource, cursor)]]);
     return true;
   });

@@ -5,6 +5,7 @@ import { AREAS, scopeOf, type Device, type Owner } from './device';
 import { Ledger, type Change } from './Ledger';
 import type { Lineage } from './lineage';
 import { Overlay } from './Overlay';
+import { RESOURCES } from './resources';
 import { RowCache } from './RowCache';
 import { Shelf } from './Shelf';
 import type { SyncNotice } from './types';
@@ -49,6 +50,13 @@ export function writerOf({ view, owner, device }: Replica): Writer {
   const shop = view.row('shops', owner.shopId);
   if (!shop) throw new Error('The shop has not reached this device yet');
   return { shop, uid: owner.uid, now: device.now() };
+}
+
+/** Whether all that the device holds is from this history of the server. Rows that a failed write left with no cursor may be from any. */
+export function belongsTo({ cursors, cache }: Replica, epoch: string | undefined): boolean {
+  const known = cursors.all();
+  if (known.length === 0) return RESOURCES.every((resource) => cache.rows(resource).size === 0);
+  return known.every(([, cursor]) => cursor.epoch === epoch);
 }
 
 /** A record has one notice at a time, so work that is redone after a crash does not tell the user twice. */

@@ -5,7 +5,7 @@ import type { RecordsApi } from '@/services/api/records';
 import { ServerRestored, type Cursor, type PageReader } from './cursor';
 import type { Change, Step } from './Ledger';
 import type { Intent } from './queuedWrite';
-import { noticeAbout, type Replica } from './replica';
+import { belongsTo, noticeAbout, type Replica } from './replica';
 import { RESCUES } from './rescueIntents';
 import { isLined, RESOURCES, type AnyRecord, type Fields } from './resources';
 
@@ -83,7 +83,7 @@ export async function recoverFromRestore(replica: Replica, api: RecordsApi, page
   const epoch = all[0]?.cursor.epoch;
   if (all.some(({ cursor }) => cursor.epoch !== epoch)) throw new ServerRestored();
   await ledger.transact(async () => {
-    if (cursors.all().every(([, cursor]) => cursor.epoch === epoch)) return;
+    if (belongsTo(replica, epoch)) return;
     const editsShop = may(cache.rows('members').get(owner.uid)?.role ?? null, 'editShop');
     const rescues: Intent[] = [];
     for (const restored of all) {

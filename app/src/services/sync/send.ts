@@ -17,13 +17,15 @@ export class QueueSender {
   constructor(
     private readonly replica: Replica,
     private readonly api: RecordsApi,
-    /** Rejects with ServerRestored if that is why a write was refused. */
+    /** Rejects with ServerRestored if the server has gone back to a backup. */
     private readonly checkEpoch: () => Promise<void>,
   ) {}
 
   /** Resolves when only failed writes, and those that they hold back, are left. Rejects when the rest must wait for later. */
   async sendAll(): Promise<void> {
     await this.replica.ledger.sync();
+    // A reply that is stored before any epoch is known could not be told from a restored server's.
+    if (!this.replica.cursors.get('shops')) await this.checkEpoch();
     while (await this.pass());
   }
 
