@@ -3,3 +3,8 @@ declare module '*.ttf' {
   const asset: number | string;
   export default asset;
 }
+
+declare module '*.png' {
+  const image: number;
+  export default image;
+}
