@@ -34,7 +34,7 @@ export function useOpenEditor(): EditorOpener {
       navigation.navigate('Editor', line ? { id: copy.id, line } : { id: copy.id });
     };
     const addToCurrent = async (product: Product): Promise<void> => {
-      await copies.loaded;
+      await copies.load();
       const copy = (copies.currentId && (await copyToEdit(store, copies.currentId))) || blankCopy(shop, now());
       const known = lineOfProduct(copy, product.id);
       const id = known?.id ?? newId();

@@ -23,7 +23,6 @@ function parsed(text: string): WorkingCopy | null {
 
 /** One user's quotations in the making. A change shows at once, and is then written to the device and told to other tabs. */
 export class WorkingCopies {
-  readonly loaded: Promise<void>;
   /** The copy that was last open. */
   currentId: string | null = null;
   /** Set while the device's storage is failing. */
@@ -37,13 +36,14 @@ export class WorkingCopies {
   private listed: readonly WorkingCopy[] = [];
   /** Reads and writes take turns, so that a read never brings back what a write replaced. */
   private turn: Promise<void> = Promise.resolve();
+  private hasRead = false;
   private stopWarning: (() => void) | undefined;
 
   constructor(
     private readonly notes: PrivateNotes,
     private readonly tabs: OtherTabs | null,
   ) {
-    this.loaded = this.inTurn(() => this.read());
+    void this.inTurn(() => this.read());
     tabs?.listen(TOPIC, () => void this.inTurn(() => this.read()));
   }
 
@@ -54,6 +54,12 @@ export class WorkingCopies {
 
   /** Those that hold work, newest first. */
   readonly unsaved = (): readonly WorkingCopy[] => this.listed;
+
+  /** Rejects if the device cannot be read, since opening a draft anew would then replace its unsaved changes. */
+  async load(): Promise<void> {
+    if (!this.hasRead) await this.turn;
+    if (!this.hasRead) await this.read();
+  }
 
   get(id: string): WorkingCopy | undefined {
     return this.copies.get(id);
@@ -131,6 +137,7 @@ export class WorkingCopies {
   private async read(): Promise<void> {
     const before = this.stored;
     this.stored = new Map(await this.notes.entries(AREA));
+    this.hasRead = true;
     for (const key of new Set([...before.keys(), ...this.stored.keys()])) {
       const text = this.stored.get(key);
       if (text === before.get(key) || this.unwritten.has(key)) continue;

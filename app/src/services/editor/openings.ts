@@ -59,7 +59,7 @@ export function duplicateOfCopy(source: WorkingCopy, shop: Shop, now: Instant): 
 /** Unsaved work if there is any, else the saved draft as it now stands. Null when there is neither. */
 export async function copyToEdit(store: ShopStore, id: string): Promise<WorkingCopy | null> {
   const copies = workingCopiesOf(store.notes);
-  await copies.loaded;
+  await copies.load();
   const found = store.row('quotations', id) && !copies.get(id)?.touched ? await store.lookUp('quotations', id) : null;
   const held = copies.get(id) ?? null;
   if (!found || held?.touched) return held;

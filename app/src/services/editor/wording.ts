@@ -1,3 +1,49 @@
+import type { Cover } from '@quotation/domain/area';
+import { showWorking } from '@quotation/domain/lineText';
+import { showMoney, showNumber, showQuantity, showRate } from '@quotation/domain/money';
+import type { Letterhead } from '@quotation/domain/records/shop';
+import { rateBeforeTax } from '@quotation/domain/totals';
+import type { CopyReading } from './readCopy';
+import type { PricedLine } from './readLine';
+
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** `18 pieces`, or `330 sq ft + 8% → 23 boxes, 356.5 sq ft` */
+export function showAmount({ input }: PricedLine): string {
+  return showWorking(input) ?? showQuantity(input.qty, input.unit);
+}
+
+/** `₹5,900.00 / piece with GST (₹5,000.00 before) · 20% off` */
+export function showTerms({ input }: PricedLine, taxPct: number, { currency, taxLabel }: Letterhead): string {
+  const before = input.priceIncludesTax ? ` with ${taxLabel} (${showMoney(rateBeforeTax(input, taxPct), currency)} before)` : '';
+  const terms = [
+    showRate(input.unitPrice, input.unit, currency) + before,
+    input.lineDiscountPct && `${showNumber(input.lineDiscountPct)}% off`,
+    input.taxPct !== undefined && input.taxPct !== taxPct && `${taxLabel} ${showNumber(input.taxPct)}%`,
+  ];
+  return terms.filter(Boolean).join(' · ');
+}
+
+/** `Covers 356.5 sq ft, 0.1 sq ft spare` */
+export function showCover({ covered, spare, areaUnit }: Cover): string {
+  const gap = spare === 0 ? 'none spare' : `${showQuantity(Math.abs(spare), areaUnit)} ${spare < 0 ? 'short' : 'spare'}`;
+  return `Covers ${showQuantity(covered, areaUnit)}, ${gap}`;
+}
+
+/** `13 lines · 75 boxes` */
+export function showLoad({ priced }: CopyReading): string {
+  const boxes = priced.reduce((sum, line) => sum + line.boxesToLoad, 0);
+  return counted(priced.length, 'line') + (boxes > 0 ? ` · ${showQuantity(boxes, 'box')}` : '');
+}
+
+/** Why the total is missing or leaves lines out. */
+export function showGap({ footer, waiting, errors }: CopyReading): string | null {
+  if (!footer) return errors.lines ?? 'Correct the marked field';
+  return waiting > 0 ? `Without ${counted(waiting, 'unfinished line')}` : null;
+}
+
+export function roomTitle(room: string | null): string {
+  return room ?? 'No room';
 }

@@ -1,0 +1,85 @@
+import { areaObstacle } from '@quotation/domain/area';
+import { unitName } from '@quotation/domain/units';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Segmented, type Choice } from '@/components/ui/Choices';
+import { HStack, VStack } from '@/components/ui/Stacks';
+import { space } from '@/constants/theme';
+import { useEditor } from '@/hooks/editor/useEditor';
+import { useRow } from '@/hooks/useRow';
+import type { EntryUnit, TypedLine } from '@/services/editor/workingCopy';
+import { CoverNote } from './CoverNote';
+import { LineInput, useLineChange } from './LineInput';
+
+function entryChoices({ unit }: TypedLine): Choice<EntryUnit>[] {
+  return [
+    { value: 'sqft', title: unitName('sqft') },
+    { value: 'sqm', title: unitName('sqm') },
+    { value: 'qty', title: unit === 'box' || unit === 'piece' ? unitName(unit, 2) : 'exact' },
+  ];
+}
+
+/** What is typed for nearly every line. Enter closes it and returns to the product search, where there is one. */
+export function LineFields({ line, onDone }: { line: TypedLine; onDone: () => void }): ReactElement {
+  const editor = useEditor();
+  const change = useLineChange(line);
+  const isTile = useRow('products', line.productId)?.category === 'tile';
+  const { id, entry } = line;
+  const takesArea = areaObstacle(line) === null;
+  const each = { line, grow: true, enterKeyHint: 'done', onSubmitEditing: onDone } as const;
+  const chooseEntry = (next: EntryUnit): void => {
+    change({ entry: next });
+    editor.show({ wanted: `${id}.amount` });
+  };
+  return (
+    <VStack gap={space.sm}>
+      {line.productId === null && (
+        <LineInput
+          line={line}
+          field="nameSnapshot"
+          kind="text"
+          label="Description"
+          placeholder="Transport, labour…"
+          enterKeyHint="next"
+          onSubmitEditing={() => editor.show({ wanted: `${id}.${entry === 'qty' ? 'unitPrice' : 'amount'}` })}
+        />
+      )}
+      <HStack align="flex-start">
+        <LineInput {...each} field="amount" label={entry === 'qty' ? 'Quantity' : `Area (${unitName(entry)})`} />
+        {entry === 'qty' ? (
+          <LineInput {...each} key="rate" field="unitPrice" label="Rate" />
+        ) : (
+          <LineInput {...each} key="wastage" field="wastagePct" label="Wastage %" placeholder="0" />
+        )}
+        <LineInput {...each} field="lineDiscountPct" label="Discount %" placeholder="0" />
+      </HStack>
+      {entry !== 'qty' && takesArea && <CoverNote line={line} />}
+      <HStack wrap gap={space.xs} justify="flex-end">
+        {(takesArea || isTile || entry !== 'qty') && (
+          <View style={styles.entry}>
+            <Segmented label="Entered as" choices={entryChoices(line)} value={entry} onChange={chooseEntry} />
+          </View>
+        )}
+        <HStack gap={0}>
+          {takesArea && (
+            <Button kind="link" title="Measure" style={styles.link} onPress={() => editor.openSheet({ kind: 'measure', id })} />
+          )}
+          <Button
+            kind="link"
+            title="More"
+            label="More for this line"
+            style={styles.link}
+            onPress={() => editor.openSheet({ kind: 'line', id })}
+          />
+          <IconButton icon="trash-outline" label="Remove line" onPress={() => editor.removeLine(line)} />
+        </HStack>
+      </HStack>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexGrow: 1, flexBasis: 156, maxWidth: 280, marginRight: 'auto' },
+  link: { paddingHorizontal: 6 },
+});

@@ -1,0 +1,80 @@
+import { useDeferredValue, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/Field';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { HStack, VStack } from '@/components/ui/Stacks';
+import { Txt } from '@/components/ui/Txt';
+import { palette, space } from '@/constants/theme';
+import { useEditor, useEditorState, useWhenWanted } from '@/hooks/editor/useEditor';
+import { useReveal } from '@/hooks/editor/useReveal';
+import { useIsWide } from '@/hooks/useIsWide';
+import { readCopy } from '@/services/editor/readCopy';
+import { roomTitle } from '@/services/editor/wording';
+import { LineRow } from './LineRow';
+import { RoomHeading } from './RoomHeading';
+
+/** More than fit a screen. A long quotation shows these at once, and draws the rest without holding up the typing. */
+const FIRST_LINES = 16;
+
+function AddButtons({ findProducts }: { findProducts: () => void }): ReactElement {
+  const editor = useEditor();
+  const reveal = useReveal();
+  const block = useRef<View>(null);
+  const room = useEditorState(({ copy }) => copy.rooms.length > 0 && roomTitle(copy.currentRoom));
+  const error = useEditorState(({ copy, refusal }) => readCopy(copy).errors.lines ?? refusal.lines);
+  useWhenWanted('lines', () => reveal(block.current));
+  return (
+    <View ref={block} style={{ gap: space.xs }}>
+      <FieldError message={error} />
+      {room && (
+        <Txt variant="meta" numberOfLines={1}>
+          New lines go to {room}
+        </Txt>
+      )}
+      <HStack>
+        <Button grow kind="dashed" icon="add-circle-outline" title="Add products" onPress={findProducts} />
+        <Button
+          kind="dashed"
+          icon="scan-outline"
+          title="Scan"
+          label="Scan tags"
+          style={{ paddingHorizontal: space.lg }}
+          onPress={() => editor.show({ openLineId: null, sheets: [{ kind: 'scan' }] })}
+        />
+      </HStack>
+      <HStack justify="space-around" gap={0}>
+        <Button kind="link" icon="construct-outline" title="Custom line" onPress={() => editor.addCustom('')} />
+        <Button kind="link" icon="home-outline" title="Add room" onPress={() => editor.openSheet({ kind: 'addRoom' })} />
+      </HStack>
+    </View>
+  );
+}
+
+export function LineList(): ReactElement {
+  const editor = useEditor();
+  const wide = useIsWide();
+  const outline = useEditorState((state) => state.outline);
+  const shown = useDeferredValue(Infinity, FIRST_LINES);
+  const hasRooms = outline.some(({ room }) => room !== null);
+  const drawn = new Set(outline.flatMap(({ ids }) => ids).slice(0, shown));
+  const findProducts = (): void =>
+    editor.show(wide ? { wanted: 'catalogue' } : { openLineId: null, sheets: [{ kind: 'products' }] });
+  return (
+    <VStack gap={space.sm}>
+      <SectionHeading title="Lines" />
+      {outline.length === 0 && (
+        <Txt variant="prose" color={palette.inkMuted}>
+          Pick a product or scan its tag, then type the area. The boxes and the total follow.
+        </Txt>
+      )}
+      {outline.map(({ room, ids }) => (
+        <VStack key={room ?? ''} gap={6} {...(hasRooms && { role: 'region', 'aria-label': roomTitle(room) })}>
+          {hasRooms && <RoomHeading room={room} onAdd={findProducts} />}
+          {ids.map((id) => drawn.has(id) && <LineRow key={id} id={id} />)}
+        </VStack>
+      ))}
+      <AddButtons findProducts={findProducts} />
+    </VStack>
+  );
+}

@@ -1,0 +1,52 @@
+import { memo, useRef, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Tappable } from '@/components/ui/Tappable';
+import { palette, radii, space } from '@/constants/theme';
+import { isAdding } from '@/hooks/editor/editorView';
+import { useEditor, useEditorState, useWhenWanted } from '@/hooks/editor/useEditor';
+import { useReveal } from '@/hooks/editor/useReveal';
+import { readLine } from '@/services/editor/readLine';
+import { LineFields } from './LineFields';
+import { lineName, LineSummary } from './LineSummary';
+
+/** A compact line, whose fields come out in place. */
+export const LineRow = memo(function LineRow({ id }: { id: string }): ReactElement | null {
+  const editor = useEditor();
+  const reveal = useReveal();
+  const card = useRef<View>(null);
+  const line = useEditorState((state) => state.lines.get(id));
+  const open = useEditorState((state) => state.openLineId === id && !isAdding(state));
+  const faulty = useEditorState(
+    ({ copy, refusal }) =>
+      !!line &&
+      (Object.keys(readLine(line, copy.taxPct).wrong).length > 0 || Object.keys(refusal).some((name) => name.startsWith(id))),
+  );
+  useWhenWanted(id, () => reveal(card.current));
+  if (!line) return null;
+
+  const close = (): void => {
+    Keyboard.dismiss();
+    editor.show({ openLineId: null, wanted: 'catalogue' });
+  };
+  const toggle = (): void => editor.show(open ? { openLineId: null } : { openLineId: id, wanted: `${id}.amount` });
+  return (
+    <View ref={card} role="group" aria-label={lineName(line)} style={[styles.card, faulty && styles.faulty, open && styles.open]}>
+      <Tappable aria-expanded={open} onPress={toggle} style={styles.summary}>
+        <LineSummary line={line} fieldsOut={open} />
+      </Tappable>
+      {open && (
+        <View style={styles.fields} onLayout={() => reveal(card.current)}>
+          <LineFields line={line} onDone={close} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: palette.card, borderColor: palette.hairline, borderWidth: 1, borderRadius: radii.card },
+  faulty: { borderColor: palette.danger },
+  open: { borderColor: palette.accent },
+  summary: { padding: 10, borderRadius: radii.card },
+  fields: { paddingHorizontal: 10, paddingBottom: space.sm },
+});

@@ -1,0 +1,47 @@
+import { showMoney } from '@quotation/domain/money';
+import { roomSubtotal } from '@quotation/domain/rooms';
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { HStack } from '@/components/ui/Stacks';
+import { Txt } from '@/components/ui/Txt';
+import { palette, space } from '@/constants/theme';
+import { linesIn } from '@/hooks/editor/reducer';
+import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
+import { useShop } from '@/hooks/useShop';
+import { readLine } from '@/services/editor/readLine';
+import { roomTitle } from '@/services/editor/wording';
+
+export function RoomHeading({ room, onAdd }: { room: string | null; onAdd: () => void }): ReactElement {
+  const editor = useEditor();
+  const { currency } = useShop();
+  const current = useEditorState(({ copy }) => copy.currentRoom === room);
+  const subtotal = useEditorState(({ copy }) => {
+    const priced = linesIn(copy, room).map((line) => readLine(line, copy.taxPct).priced);
+    return priced.includes(null) ? null : roomSubtotal(priced.filter((line) => line !== null));
+  });
+  const title = roomTitle(room);
+  const add = (): void => {
+    editor.apply({ type: 'enterRoom', room });
+    onAdd();
+  };
+  return (
+    <HStack gap={0}>
+      <HStack grow gap={6}>
+        <Icon name={current ? 'home' : 'home-outline'} size={16} color={current ? palette.accent : palette.inkMuted} />
+        <Txt grow variant="amount" role="heading" aria-level={3} numberOfLines={1}>
+          {title}
+        </Txt>
+        <Txt color={palette.inkMiddle} style={{ marginRight: space.xs }}>
+          {subtotal === null ? '—' : showMoney(subtotal, currency)}
+        </Txt>
+      </HStack>
+      <IconButton icon="add" label={`Add to ${title}`} onPress={add} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`Options for ${title}`}
+        onPress={() => editor.openSheet({ kind: 'room', room })}
+      />
+    </HStack>
+  );
+}

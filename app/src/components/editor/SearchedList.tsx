@@ -1,0 +1,88 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { space } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
+import { EditorInput } from './EditorInput';
+
+interface SearchedListProps<T> {
+  /** The search field's name in the editor, and its label. */
+  name: string;
+  label: string;
+  query: string;
+  onQuery: (query: string) => void;
+  autoFocus?: boolean;
+  onFocus?: () => void;
+  items: readonly T[];
+  render: (item: T, option: { marked: boolean; onPress: () => void }) => ReactElement;
+  onChoose: (item: T) => void;
+  empty?: ReactElement;
+  /** Stands under the search field. */
+  children?: ReactNode;
+}
+
+const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
+const NO_ANCHORING = { disabled: true };
+
+/** A search field over its results. The arrow keys move through them, and Enter chooses one. */
+export function SearchedList<T extends { id: string }>(props: SearchedListProps<T>): ReactElement {
+  const { items, query, onQuery, render, onChoose, empty, children, ...field } = props;
+  const wide = useIsWide();
+  const list = useRef<FlashListRef<T>>(null);
+  const [cursor, setCursor] = useState<number | null>(null);
+  const [focused, setFocused] = useState(false);
+  const at = cursor ?? (query.trim() === '' ? -1 : 0);
+
+  const search = (text: string): void => {
+    onQuery(text);
+    setCursor(null);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
+  const step = (event: TextInputKeyPressEvent): void => {
+    const by = STEPS[event.nativeEvent.key];
+    if (!by || items.length === 0) return;
+    event.preventDefault();
+    const index = (Math.max(at + by, -1) + items.length) % items.length;
+    setCursor(index);
+    void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  };
+  const marked = focused && (wide || cursor !== null) ? at : -1;
+  return (
+    <View style={styles.whole}>
+      <View style={styles.search}>
+        <EditorInput
+          {...field}
+          kind="search"
+          value={query}
+          onChangeText={search}
+          onKeyPress={step}
+          onFocus={() => {
+            setFocused(true);
+            field.onFocus?.();
+          }}
+          onBlur={() => setFocused(false)}
+          onSubmitEditing={() => items[at] && onChoose(items[at])}
+        />
+        {children}
+      </View>
+      <View style={styles.whole}>
+        <FlashList
+          ref={list}
+          data={items}
+          extraData={marked}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item, index }) => render(item, { marked: index === marked, onPress: () => onChoose(item) })}
+          ListEmptyComponent={empty}
+          keyboardShouldPersistTaps="always"
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          maintainVisibleContentPosition={NO_ANCHORING}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { flex: 1, overflow: 'hidden' },
+  search: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
+});

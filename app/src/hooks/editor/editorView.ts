@@ -1,0 +1,55 @@
+import type { FieldErrors } from '@quotation/domain/errors';
+import type { TypedLine, WorkingCopy } from '@/services/editor/workingCopy';
+
+export type EditorSheet =
+  | { kind: 'products' | 'scan' | 'customer' | 'totals' | 'menu' | 'addRoom' | 'chooseRoom' }
+  | { kind: 'line' | 'measure' | 'swap' | 'moveLine'; id: string }
+  | { kind: 'room' | 'renameRoom' | 'copyRoom'; room: string | null };
+
+/** What the editor shows of its copy. None of this is stored. */
+export interface EditorView {
+  /** The one line whose fields are out. */
+  openLineId: string | null;
+  /** The last is on show. */
+  sheets: readonly EditorSheet[];
+  /** Closing the sheet would lose something that is not part of the copy. */
+  sheetHasTyping: boolean;
+  /** The field that should take the focus, or the line that should come into view. */
+  wanted: string | null;
+  /** Why the last save was refused, by field. */
+  refusal: FieldErrors;
+}
+
+export interface RoomOutline {
+  room: string | null;
+  ids: string[];
+}
+
+/** Gives `known` back when nothing has moved. */
+export function outlineOf(copy: WorkingCopy, known: readonly RoomOutline[] = []): readonly RoomOutline[] {
+  const outline = [null, ...copy.rooms]
+    .map((room) => ({ room, ids: copy.lines.filter((line) => line.room === room).map((line) => line.id) }))
+    .filter(({ room, ids }) => room !== null || ids.length > 0);
+  const same = ({ room, ids }: RoomOutline, old: RoomOutline | undefined): boolean =>
+    room === old?.room && ids.length === old.ids.length && ids.every((id, index) => id === old.ids[index]);
+  return outline.length === known.length && outline.every((group, index) => same(group, known[index])) ? known : outline;
+}
+
+/** A refusal stands until what it is about changes. */
+export function standingRefusal(refusal: FieldErrors, before: WorkingCopy, after: WorkingCopy): FieldErrors {
+  const subject = (copy: WorkingCopy, field: string): unknown => {
+    if (field.includes('.')) return copy.lines.find((line) => field.startsWith(line.id));
+    return field === 'discount' ? copy : copy[field as keyof WorkingCopy];
+  };
+  return Object.fromEntries(Object.entries(refusal).filter(([field]) => subject(before, field) === subject(after, field)));
+}
+
+/** The fields that open in the row. The others are in the line's sheet. */
+export function isQuickField(line: TypedLine, field: string): boolean {
+  return ['nameSnapshot', 'amount', 'lineDiscountPct', line.entry === 'qty' ? 'unitPrice' : 'wastagePct'].includes(field);
+}
+
+/** While one of these is open, the open line's fields are in it rather than in the list. */
+export function isAdding({ sheets }: EditorView): boolean {
+  return sheets.some(({ kind }) => kind === 'products' || kind === 'scan');
+}

@@ -1,0 +1,108 @@
+import { newCustomer } from '@quotation/domain/records/customer';
+import { tagPayload } from '@quotation/domain/qr';
+import { newProduct } from '@quotation/domain/records/product';
+import { newQuotation } from '@quotation/domain/records/quotation';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { Modal } from 'react-native';
+import { newId } from '@/services/newId';
+import { renderInShop, testWriter } from '@/testing/renderInShop';
+import { EditorScreen } from './EditorScreen';
+
+const mockDrawn: string[] = [];
+const mockCamera: { scan?: (payload: string) => void } = {};
+
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn(async () => undefined) }));
+jest.mock('@/components/scan/Viewfinder', () => ({ Viewfinder: ({ onScan }) => ((mockCamera.scan = onScan), null) }));
+// Every word on the screen goes through Txt, so this lists what a change redraws.
+jest.mock('@/components/ui/Txt', () => {
+  const { Txt } = jest.requireActual('@/components/ui/Txt');
+  return { Txt: (props) => (mockDrawn.push(String(props.children)), Txt(props)) };
+});
+
+const tile = newProduct({ id: newId(), name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 }, testWriter);
+const customer = newCustomer({ id: newId(), name: 'Asha Rao' }, testWriter);
+const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const openBlank = () =>
+  renderInShop(EditorScreen, { params: { id: newId() }, rows: { products: [tile], customers: [customer] } });
+
+test('a tile is picked, priced from its area and saved as a draft with no network', async () => {
+  const { store, went } = await openBlank();
+  await press('Mark sent');
+  await screen.findByText('Choose a customer before sending');
+  await press('Choose a customer');
+  await press(/Asha Rao/);
+  await press('Add products');
+  await press(/Carrara Gloss/);
+  expect(screen.getByLabelText('Area (sq ft)').props.inputMode).toBe('decimal');
+  await type('Area (sq ft)', '100');
+  await press('Done');
+  screen.getByText('100 sq ft → 7 boxes, 105 sq ft');
+  screen.getByText('₹413.00');
+  expect(screen.queryByText('Choose a customer before sending')).toBeNull();
+
+  await press('Save draft');
+  await waitFor(() => expect(went).toMatchObject([{ type: 'REPLACE', payload: { name: 'Quotation' } }]));
+  expect(store.rows('quotations')).toMatchObject([{ status: 'draft', customerId: customer.id, total: 413 }]);
+  expect(await store.notes.entries('')).toEqual([]);
+});
+
+test("the phone's back button closes one sheet at a time, and loses nothing", async () => {
+  await openBlank();
+  await press('Add products');
+  await press(/Carrara Gloss/);
+  await press('Measure');
+  await type('Length in feet', '10');
+  await type('Width in feet', '9');
+  const back = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  back();
+  expect(screen.getByLabelText('Area (sq ft)').props.value).toBe('90');
+  back();
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  screen.getByText('90 sq ft → 6 boxes, 90 sq ft');
+  await act(async () => undefined);
+});
+
+test('a scan is felt, and so is a refused one', async () => {
+  await openBlank();
+  await press('Scan tags');
+  await act(async () => mockCamera.scan!(tagPayload(testWriter.shop.id, { kind: 'product', id: tile.id })));
+  await screen.findByLabelText('Area (sq ft)');
+  await act(async () => mockCamera.scan!(tagPayload(newId(), { kind: 'product', id: tile.id })));
+  await screen.findByText('Not a tag from this shop');
+  expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([['success'], ['error']]);
+});
+
+test('a failed write to the device is shown until it succeeds', async () => {
+  await openBlank();
+  await screen.findByLabelText('Notes');
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
+  await type('Notes', 'Deliver on Monday');
+  await screen.findByText(/Your latest changes are not stored yet/);
+  await press('Try again');
+  await waitFor(() => expect(screen.queryByText(/not stored yet/)).toBeNull());
+});
+
+test('with 200 lines, a keystroke redraws its own row and the totals, and nothing else', async () => {
+  const lines = Array.from({ length: 200 }, (_, index) => ({
+    nameSnapshot: `Tile ${index}`,
+    room: `Room ${index % 10}`,
+    unit: 'box' as const,
+    unitPrice: 50,
+    qty: 1,
+  }));
+  const draft = newQuotation({ id: newId(), lines }, testWriter);
+  await renderInShop(EditorScreen, { params: { id: draft.id }, rows: { quotations: [draft] } });
+  fireEvent.press(await screen.findByText('Tile 199'));
+  await type('Quantity', '2');
+  const quantity = screen.getByLabelText('Quantity');
+  mockDrawn.length = 0;
+  await act(async () => fireEvent.changeText(quantity, '21'));
+  expect(
+    mockDrawn.filter((text) => /^(Tile|Room) |^(Choose a customer|Notes|Save draft|Add products)/.test(text)).sort(),
+  ).toEqual(['Room 9', 'Tile 199']);
+  expect(mockDrawn).toEqual(expect.arrayContaining(['₹1,050.00', '₹2,000.00', '₹12,980.00']));
+  expect(mockDrawn.length).toBeLessThan(25);
+});
