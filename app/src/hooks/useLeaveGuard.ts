@@ -3,18 +3,22 @@ import { useEffect } from 'react';
 import { warnBeforeUnload } from '@/platform/unload';
 import { askToConfirm } from '@/services/prompts';
 
+export function askBeforeLosingText(leave: () => void): void {
+  void askToConfirm({
+    title: 'Leave without saving?',
+    message: 'What you typed here will be lost.',
+    confirm: 'Leave',
+    cancel: 'Keep editing',
+    danger: true,
+    onConfirm: leave,
+  });
+}
+
 /** Asks before a screen with unsaved typing is left. Navigating from within the form's own save passes, since it is busy then. */
 export function useLeaveGuard({ dirty, busy }: { dirty: boolean; busy: boolean }): void {
   const navigation = useNavigation();
   usePreventRemove(dirty && !busy, ({ data }) => {
-    void askToConfirm({
-      title: 'Leave without saving?',
-      message: 'What you typed here will be lost.',
-      confirm: 'Leave',
-      cancel: 'Keep editing',
-      danger: true,
-      onConfirm: () => navigation.dispatch(data.action),
-    });
+    askBeforeLosingText(() => navigation.dispatch(data.action));
   });
   useEffect(() => (dirty ? warnBeforeUnload() : undefined), [dirty]);
 }

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { WorkingCopyCard } from '@/components/editor/WorkingCopyCard';
 import { QuotationListCard } from '@/components/quotations/QuotationListCard';
 import { STATUS_LOOKS } from '@/components/quotations/QuotationStatusPill';
-import { Button } from '@/components/ui/Button';
+import { OlderOnes } from '@/components/sync/OlderOnes';
 import { Chips, type Choice } from '@/components/ui/Choices';
 import { EmptyState, Loading } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
-import { Notice } from '@/components/ui/Notice';
 import { TabPage } from '@/components/ui/Page';
 import { PageList } from '@/components/ui/PageList';
 import { SearchField } from '@/components/ui/TextField';
@@ -22,16 +21,6 @@ import { useWorkingCopies } from '@/hooks/useWorkingCopies';
 function statusChoices(counts: QuotationListing['counts']): Choice<QuotationStatus | null>[] {
   const each = QUOTATION_STATUSES.map((value) => ({ value, title: STATUS_LOOKS[value].title, count: counts[value] }));
   return [{ value: null, title: 'All', count: each.reduce((sum, { count }) => sum + count, 0) }, ...each];
-}
-
-function OlderOnes({ older }: Pick<QuotationListing, 'older'>): ReactElement {
-  const { offline } = useSyncStatus();
-  if (older.loading) return <Loading what="Looking for older quotations" />;
-  return (
-    <Notice tone={offline ? 'grey' : 'red'} message={older.problem}>
-      {!offline && <Button compact kind="outline" title="Try again" onPress={older.loadMore} />}
-    </Notice>
-  );
 }
 
 export function QuotationListScreen(): ReactElement {
@@ -106,7 +95,7 @@ export function QuotationListScreen(): ReactElement {
           </>
         }
         empty={emptyState()}
-        footer={<OlderOnes older={older} />}
+        footer={<OlderOnes older={older} what="quotations" />}
         onEndReached={older.loadMore}
       />
     </TabPage>

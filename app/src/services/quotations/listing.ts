@@ -19,7 +19,7 @@ function searchTextOf(row: Listed, customer: Addressee | undefined): string {
   return text;
 }
 
-export function newestFirst(rows: readonly Listed[]): Listed[] {
+export function newestFirst<T extends Pick<Listed, 'createdAt'>>(rows: readonly T[]): T[] {
   return [...rows].sort((a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt));
 }
 
