@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useGoToStart } from './useGoToStart';
 
-/** Goes back, or to Home from a screen that a link opened. */
+/** Goes back, or to the first screen from one that a link opened. */
 export function useGoBack(): () => void {
   const navigation = useNavigation();
-  return useCallback(() => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs')), [navigation]);
+  const goToStart = useGoToStart();
+  return useCallback(() => (navigation.canGoBack() ? navigation.goBack() : goToStart()), [navigation, goToStart]);
 }

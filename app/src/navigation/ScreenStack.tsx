@@ -59,12 +59,10 @@ export function ScreenStack(): ReactElement {
           <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />
         </>
       )}
-      {/* The key closes these once they have signed someone in or out. */}
-      <Stack.Group navigationKey={phase}>
-        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
-        <Stack.Screen name="Invite" component={InviteScreen} />
-        {phase !== 'signedOut' && <Stack.Screen name="DeleteData" component={DeleteDataScreen} />}
-      </Stack.Group>
+      {phase !== 'signedOut' && <Stack.Screen name="DeleteData" component={DeleteDataScreen} />}
+      {/* These stay open when an old session turns out to have ended, and close themselves once their link is used. */}
+      <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
     </Stack.Navigator>
   );
 }

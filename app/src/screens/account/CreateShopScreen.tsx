@@ -7,14 +7,15 @@ import { Notice } from '@/components/ui/Notice';
 import { Hairline, HStack, VStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { space } from '@/constants/theme';
-import { toastProblem } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
 import { useSession } from '@/hooks/useSession';
+import { useSignOut } from '@/hooks/useSignOut';
 import { newId } from '@/services/newId';
 
 export function CreateShopScreen(): ReactElement {
   const navigation = useNavigation();
-  const { account, openShop, signOut } = useSession();
+  const { account, openShop } = useSession();
+  const signOut = useSignOut();
   const [id] = useState(newId);
   const form = useForm({ name: '', currency: 'INR', taxPct: '', quotePrefix: 'QT-' });
   const submit = (): void =>
@@ -36,7 +37,7 @@ export function CreateShopScreen(): ReactElement {
         <Hairline />
         {!!account?.email && <Txt variant="meta" align="center">{`Signed in as ${account.email}`}</Txt>}
         <HStack wrap justify="center">
-          <Button kind="link" title="Sign out" onPress={() => void signOut().catch(toastProblem)} />
+          <Button kind="link" title="Sign out" onPress={signOut} />
           <Button kind="link" title="Delete my data" onPress={() => navigation.navigate('DeleteData')} />
         </HStack>
       </VStack>

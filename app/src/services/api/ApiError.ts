@@ -36,3 +36,7 @@ export async function unlessAbsent<T>(call: Promise<T>): Promise<T | null> {
     throw error;
   }
 }
+
+export function isForbidden(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 403;
+}

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import { openedLink } from '@/platform/openedLink';
+
+export function useOpenedLink(): string {
+  return useSyncExternalStore(openedLink.watch, openedLink.read);
+}

@@ -1,0 +1,4 @@
+import { Share } from 'react-native';
+import type { ShareText } from './shareText.types';
+
+export const shareText: ShareText = (message) => Share.share({ message });
