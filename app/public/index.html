@@ -27,7 +27,8 @@
       #root:empty {
         background: url('/app/icon-192.png') center / 72px no-repeat;
       }
-      :focus-visible {
+      /* Text fields draw their own ring, so this must not outrank their style. */
+      :where(:focus-visible) {
         outline: 2px solid #1d4ed8;
         outline-offset: -2px;
       }

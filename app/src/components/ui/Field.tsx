@@ -10,6 +10,8 @@ export interface FieldProps {
   hideLabel?: boolean;
   required?: boolean;
   error?: string;
+  /** The error then only marks the control. Show its words under the row of narrow fields. */
+  hideError?: boolean;
   hint?: string;
   /** For fields side by side, in an HStack with `align="flex-start"`. */
   grow?: boolean;
@@ -21,6 +23,7 @@ export function Field({
   hideLabel,
   required,
   error,
+  hideError,
   hint,
   grow,
   children,
@@ -39,7 +42,7 @@ export function Field({
         </Txt>
       )}
       {children}
-      <FieldError message={error} />
+      {!hideError && <FieldError message={error} />}
       {!error && !!hint && <Txt variant="meta">{hint}</Txt>}
     </VStack>
   );

@@ -19,6 +19,7 @@ export function TextField({
   hideLabel,
   required,
   error,
+  hideError,
   hint,
   grow,
   icon,
@@ -28,7 +29,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
-    <Field {...{ label, hideLabel, required, error, hint, grow }}>
+    <Field {...{ label, hideLabel, required, error, hideError, hint, grow }}>
       <FieldBox focused={focused} invalid={!!error}>
         {icon && (
           <HStack style={styles.icon}>
