@@ -8,3 +8,9 @@ declare module '*.png' {
   const image: number;
   export default image;
 }
+
+declare module '*.wasm' {
+  /** Web only. */
+  const address: string;
+  export default address;
+}

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -13,6 +13,8 @@ interface PageListProps<T> {
   footer?: ReactElement;
   empty?: ReactElement;
   gap?: number;
+  /** The list goes back to its top whenever this changes, as it should for a new search. */
+  topFor?: string;
   onEndReached?: () => void;
 }
 
@@ -26,11 +28,15 @@ export function PageList<T extends { id: string }>({
   footer,
   empty,
   gap = space.sm,
+  topFor,
   onEndReached,
 }: PageListProps<T>): ReactElement {
   const paddingBottom = useBottomInset() + sizes.fab + space.xl;
+  const list = useRef<FlashListRef<T>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topFor]);
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={[pageColumn, { paddingBottom: gap }]}>{render(item)}</View>}

@@ -1,6 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { CatalogueRow } from '@/components/catalogue/CatalogueRow';
+import { NoProducts, ProductFilters, useBrowsing } from '@/components/catalogue/ProductFilters';
+import { IconButton } from '@/components/ui/Button';
+import { Fab } from '@/components/ui/Fab';
+import { Icon } from '@/components/ui/Icon';
 import { TabPage } from '@/components/ui/Page';
+import { PageList } from '@/components/ui/PageList';
 
 export function CatalogueScreen(): ReactElement {
-  return <TabPage>{null}</TabPage>;
+  const navigation = useNavigation();
+  const browsing = useBrowsing();
+  const add = (): void => navigation.navigate('ProductEdit');
+  return (
+    <TabPage
+      scroll={false}
+      action={<IconButton icon="print-outline" label="Print QR tags" tone="grey" onPress={() => navigation.navigate('Tags')} />}
+      toolbar={<ProductFilters browsing={browsing} withArchived />}
+      floating={<Fab label="New product" onPress={add} />}
+    >
+      <PageList
+        items={browsing.products}
+        topFor={`${browsing.shelf} ${browsing.query}`}
+        render={(product) => (
+          <CatalogueRow product={product} onPress={() => navigation.navigate('Product', { id: product.id })}>
+            <Icon name="chevron-forward" size={18} />
+          </CatalogueRow>
+        )}
+        empty={<NoProducts browsing={browsing} onAdd={add} />}
+      />
+    </TabPage>
+  );
 }

@@ -2,3 +2,4 @@
 // through the import() in loadTemplates.ts. With a second way in, the bundler would move what both share into that download.
 
 export { quotationPages } from './quotation/pages';
+export { tagPages } from './tags/tagPages';

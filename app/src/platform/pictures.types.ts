@@ -1,0 +1,14 @@
+import type { ImageManipulatorContext } from 'expo-image-manipulator';
+
+export interface Picture {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface PictureTools {
+  /** The picture upright and ready to resize, with its upright size. Rejects if it is no picture. */
+  open(picture: Picture): Promise<{ context: ImageManipulatorContext; width: number; height: number }>;
+  /** Frees a file that the manipulator made. */
+  discard(uri: string): void;
+}
