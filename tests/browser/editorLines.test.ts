@@ -53,7 +53,7 @@ test('what people type is read, and what cannot be read marks its field, withhol
   }
   await field(row, 'Rate').fill('12abc');
   expect(await textOf(row.getByRole('alert'))).toBe('Rate is not a number');
-  expect(await bar(page)).toMatch(/^Correct the marked field —/);
+  expect(await bar(page)).toMatch(/^Correct the marked field ₹ —/);
 
   await reloadEditor(page);
   await press(page, 'Save draft');

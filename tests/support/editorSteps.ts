@@ -54,7 +54,11 @@ export async function reloadEditor(page: Page): Promise<void> {
 export async function chooseCustomer(page: Page, name: string): Promise<void> {
   await press(page, /^(Choose a customer|Customer: )/);
   await field(sheet(page), 'Search by name or phone').fill(name);
-  await sheet(page).getByRole('button', { name }).first().click();
+  await sheet(page)
+    .getByRole('button', { name })
+    .filter({ hasNotText: `“${name}”` })
+    .first()
+    .click();
 }
 
 /** Picks the first match, which leaves the focus in its area or quantity. The picker stays open. */
@@ -64,6 +68,7 @@ export async function pickProduct(page: Page, name: string): Promise<void> {
   await search.fill(name);
   await (isWide(page) ? page.getByRole('region', { name: 'Catalogue' }) : sheet(page))
     .getByRole('button', { name })
+    .filter({ hasNotText: `“${name}”` })
     .first()
     .click();
   await field(page, /^(Area \(.*\)|Quantity)$/).waitFor();

@@ -18,11 +18,12 @@ export function CoverNote({ line }: { line: TypedLine }): ReactElement {
   const sold = useEditorState(({ copy }) => readLine(line, copy.taxPct).priced?.input);
   const cover = sold && coverOf(sold);
   const fewer = cover?.qtyWithoutLastBox;
+  const asTyped = line.entry === 'qty' && !!line.coverageSqftPerBox && line.unit !== 'box';
   const perBox = line.coverageSqftPerBox ? `One box covers ${showQuantity(line.coverageSqftPerBox, 'sqft')}` : ' ';
   return (
     <HStack>
       <Txt grow variant="meta" color={cover && cover.spare < 0 ? tones.amber.text : undefined}>
-        {cover ? showCover(cover) : perBox}
+        {cover ? showCover(cover) : asTyped ? 'Sold as typed, not rounded up to boxes' : perBox}
       </Txt>
       {!!fewer && <Button compact kind="tint" title="Drop last box" onPress={() => change({ qtyOverride: typedText(fewer) })} />}
       {line.qtyOverride !== '' && (

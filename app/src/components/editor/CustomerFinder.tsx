@@ -57,6 +57,7 @@ export function CustomerFinder(): ReactElement {
       query={query}
       onQuery={setQuery}
       items={items}
+      rowHeight={60}
       onChoose={choose}
       render={(item, option) => (
         <OptionRow {...option}>

@@ -5,6 +5,7 @@ import { Page } from '@/components/ui/Page';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
+import { takesScans } from '@/hooks/editor/editorView';
 import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
 import { useEditorScan } from '@/hooks/editor/useEditorScan';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -41,8 +42,8 @@ function TotalsColumn(): ReactElement {
   return (
     <View style={[styles.side, styles.totals]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.padded}>
-        <SectionHeading title="Totals" />
-        <TotalsPanel />
+        <SectionHeading title="Discount and totals" />
+        <TotalsPanel figuresLast />
       </ScrollView>
       <View style={styles.padded}>
         <StorageNotice />
@@ -53,7 +54,7 @@ function TotalsColumn(): ReactElement {
 }
 
 function TypedScans(): null {
-  useTypedScans(useEditorScan(true), true);
+  useTypedScans(useEditorScan(true), useEditorState(takesScans));
   return null;
 }
 

@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Segmented, type Choice } from '@/components/ui/Choices';
+import { FieldError } from '@/components/ui/Field';
 import { HStack, VStack } from '@/components/ui/Stacks';
 import { space } from '@/constants/theme';
-import { useEditor } from '@/hooks/editor/useEditor';
+import { faultsOf } from '@/hooks/editor/editorView';
+import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
 import { useRow } from '@/hooks/useRow';
 import type { EntryUnit, TypedLine } from '@/services/editor/workingCopy';
 import { CoverNote } from './CoverNote';
@@ -25,9 +27,10 @@ export function LineFields({ line, onDone }: { line: TypedLine; onDone: () => vo
   const editor = useEditor();
   const change = useLineChange(line);
   const isTile = useRow('products', line.productId)?.category === 'tile';
+  const fault = useEditorState((state) => faultsOf(state, line).find(([field]) => field !== 'nameSnapshot')?.[1]);
   const { id, entry } = line;
   const takesArea = areaObstacle(line) === null;
-  const each = { line, grow: true, enterKeyHint: 'done', onSubmitEditing: onDone } as const;
+  const each = { line, grow: true, hideError: true, enterKeyHint: 'done', onSubmitEditing: onDone } as const;
   const chooseEntry = (next: EntryUnit): void => {
     change({ entry: next });
     editor.show({ wanted: `${id}.amount` });
@@ -54,7 +57,8 @@ export function LineFields({ line, onDone }: { line: TypedLine; onDone: () => vo
         )}
         <LineInput {...each} field="lineDiscountPct" label="Discount %" placeholder="0" />
       </HStack>
-      {entry !== 'qty' && takesArea && <CoverNote line={line} />}
+      <FieldError message={fault} />
+      {!fault && takesArea && <CoverNote line={line} />}
       <HStack wrap gap={space.xs} justify="flex-end">
         {(takesArea || isTile || entry !== 'qty') && (
           <View style={styles.entry}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { faultsOf } from '@/hooks/editor/editorView';
 import { dropsMeasurements, type LineChanges } from '@/hooks/editor/lineEdits';
 import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
-import { readLine } from '@/services/editor/readLine';
 import type { LineField, TypedLine } from '@/services/editor/workingCopy';
 import { EditorInput, type EditorInputProps } from './EditorInput';
 
@@ -19,11 +19,10 @@ interface LineInputProps extends Omit<EditorInputProps, 'name' | 'value' | 'onCh
   field: LineField;
 }
 
-/** One typed field of a line. A wrong value is marked at once, and a blank one only after a refused save. */
 export function LineInput({ line, field, ...props }: LineInputProps): ReactElement {
   const name = `${line.id}.${field}`;
   const change = useLineChange(line);
-  const error = useEditorState(({ copy, refusal }) => readLine(line, copy.taxPct).wrong[field] ?? refusal[name]);
+  const error = useEditorState((state) => faultsOf(state, line).find(([marked]) => marked === field)?.[1]);
   return (
     <EditorInput {...props} name={name} value={line[field]} error={error} onChangeText={(text) => change({ [field]: text })} />
   );

@@ -2,10 +2,9 @@ import { memo, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { palette, radii, space } from '@/constants/theme';
-import { isAdding } from '@/hooks/editor/editorView';
+import { faultsOf, isAdding } from '@/hooks/editor/editorView';
 import { useEditor, useEditorState, useWhenWanted } from '@/hooks/editor/useEditor';
 import { useReveal } from '@/hooks/editor/useReveal';
-import { readLine } from '@/services/editor/readLine';
 import { LineFields } from './LineFields';
 import { lineName, LineSummary } from './LineSummary';
 
@@ -16,11 +15,7 @@ export const LineRow = memo(function LineRow({ id }: { id: string }): ReactEleme
   const card = useRef<View>(null);
   const line = useEditorState((state) => state.lines.get(id));
   const open = useEditorState((state) => state.openLineId === id && !isAdding(state));
-  const faulty = useEditorState(
-    ({ copy, refusal }) =>
-      !!line &&
-      (Object.keys(readLine(line, copy.taxPct).wrong).length > 0 || Object.keys(refusal).some((name) => name.startsWith(id))),
-  );
+  const faulty = useEditorState((state) => !!line && faultsOf(state, line).length > 0);
   useWhenWanted(id, () => reveal(card.current));
   if (!line) return null;
 

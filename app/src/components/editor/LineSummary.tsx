@@ -6,6 +6,7 @@ import { Photo } from '@/components/ui/Photo';
 import { HStack, VStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space, tones } from '@/constants/theme';
+import { faultsOf } from '@/hooks/editor/editorView';
 import { useEditorState } from '@/hooks/editor/useEditor';
 import { useRow } from '@/hooks/useRow';
 import { useShop } from '@/hooks/useShop';
@@ -33,21 +34,20 @@ function CatalogueMark({ line }: { line: TypedLine }): ReactElement | null {
 export function LineSummary({ line, fieldsOut }: { line: TypedLine; fieldsOut: boolean }): ReactElement {
   const shop = useShop();
   const taxPct = useEditorState(({ copy }) => copy.taxPct);
-  const refused = useEditorState(({ refusal }) => Object.entries(refusal).find(([name]) => name.startsWith(line.id))?.[1]);
-  const { priced, wrong, missing } = readLine(line, taxPct);
-  const fault = Object.values(wrong)[0] ?? refused;
+  const fault = useEditorState((state) => faultsOf(state, line)[0]?.[1]);
+  const { priced, missing } = readLine(line, taxPct);
+  const specs = showSpecs(line);
   const todo = Object.values(missing)[0];
+  const message = fieldsOut ? !priced && !fault && todo : (fault ?? todo);
   return (
     <HStack gap={space.md} align="flex-start">
-      <Photo path={line.photoPath} size={48} placeholder={line.productId ? 'image-outline' : 'construct-outline'} />
+      <Photo path={line.photoPath} size={54} placeholder={line.productId ? 'image-outline' : 'construct-outline'} />
       <VStack grow gap={0}>
         <HStack align="flex-start">
           <Txt grow numberOfLines={fieldsOut ? 1 : 2}>
             {lineName(line)}
           </Txt>
-          <Txt variant="amount" color={priced ? palette.ink : palette.inkMuted}>
-            {priced ? showMoney(priced.lineTotal, shop.currency) : '—'}
-          </Txt>
+          {priced && <Txt variant="amount">{showMoney(priced.lineTotal, shop.currency)}</Txt>}
         </HStack>
         {priced && (
           <>
@@ -57,14 +57,14 @@ export function LineSummary({ line, fieldsOut }: { line: TypedLine; fieldsOut: b
             <Txt variant="meta">{showTerms(priced, taxPct, shop)}</Txt>
           </>
         )}
-        {(!priced || (!fieldsOut && !!(fault ?? todo))) && (
-          <Txt variant="meta" color={fault ? palette.danger : tones.amber.text}>
-            {fault && fieldsOut ? 'Correct the marked field' : (fault ?? todo)}
+        {!priced && specs !== '' && (
+          <Txt variant="meta" numberOfLines={1}>
+            {specs}
           </Txt>
         )}
-        {!priced && (
-          <Txt variant="meta" numberOfLines={1}>
-            {showSpecs(line) || ' '}
+        {!!message && (
+          <Txt variant="meta" color={fault ? palette.danger : tones.amber.text}>
+            {message}
           </Txt>
         )}
         {line.note !== '' && (

@@ -23,7 +23,7 @@ interface LengthProps {
 
 function Length({ name, label, unit, value, error, onChange }: LengthProps): ReactElement {
   const [feet, inches] = splitFeetAndInches(value);
-  const box = { grow: true, hideLabel: true, style: styles.digits, 'aria-invalid': !!error, maxLength: 16 };
+  const box = { grow: true, hideLabel: true, style: styles.digits, error, hideError: true, maxLength: 16 };
   return (
     <Field grow label={label} error={error}>
       {unit === 'm' ? (
@@ -91,7 +91,7 @@ export function MeasuredPartFields({ name, title, part, unit, onChange, onRemove
         <VStack grow gap={0}>
           <Txt variant="meta">{title}</Txt>
           <Txt variant="amount" color={part.deduct ? tones.amber.text : palette.accent}>
-            {area === null ? '—' : `${part.deduct ? '− ' : ''}${showQuantity(area, unit === 'm' ? 'sqm' : 'sqft')}`}
+            {area !== null && `${part.deduct ? '− ' : ''}${showQuantity(area, unit === 'm' ? 'sqm' : 'sqft')}`}
           </Txt>
         </VStack>
         <View style={styles.count}>
@@ -102,7 +102,8 @@ export function MeasuredPartFields({ name, title, part, unit, onChange, onRemove
             inputMode="numeric"
             suffix="of these"
             placeholder="1"
-            aria-invalid={!!errors.count}
+            hideError
+            error={errors.count}
             style={styles.digits}
             value={part.count}
             onChangeText={(count) => onChange({ ...part, count })}
@@ -116,7 +117,14 @@ export function MeasuredPartFields({ name, title, part, unit, onChange, onRemove
 }
 
 const styles = StyleSheet.create({
-  part: { padding: space.sm, borderWidth: 1, borderColor: palette.hairline, borderRadius: radii.card },
+  // The heading is drawn first, and the lengths come first for the keyboard.
+  part: {
+    flexDirection: 'column-reverse',
+    padding: space.sm,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    borderRadius: radii.card,
+  },
   digits: { paddingLeft: 6, paddingRight: 2, paddingHorizontal: undefined },
   count: { width: 100 },
 });

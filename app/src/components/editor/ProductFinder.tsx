@@ -11,6 +11,8 @@ import { useShop } from '@/hooks/useShop';
 import { OptionRow, ProductOption } from './ProductOption';
 import { SearchedList } from './SearchedList';
 
+const ROW_HEIGHT = 78;
+
 /** Something else that the searched words can become. */
 interface Shortcut {
   id: string;
@@ -19,7 +21,7 @@ interface Shortcut {
   act: () => void;
 }
 
-/** Adds lines from the catalogue. What was typed can also name a custom line or the next room, so no hand leaves the keyboard. */
+/** Adds lines from the catalogue. What was typed can also name a custom line or, at a desk, the next room. */
 export function ProductFinder({ name, onFocus }: { name: 'catalogue' | 'picker'; onFocus?: () => void }): ReactElement {
   const editor = useEditor();
   const { wastagePct } = useShop();
@@ -34,9 +36,11 @@ export function ProductFinder({ name, onFocus }: { name: 'catalogue' | 'picker';
     return [
       ...products,
       { id: 'custom', icon: 'construct-outline', title: `Add “${words}” as a custom line`, act: addCustom },
-      { id: 'room', icon: 'home-outline', title: `Start the room “${words}”`, act: enterRoom },
+      ...(name === 'catalogue'
+        ? [{ id: 'room', icon: 'home-outline', title: `Start the room “${words}”`, act: enterRoom } as const]
+        : []),
     ];
-  }, [editor, products, words]);
+  }, [editor, name, products, words]);
 
   const choose = (item: Product | Shortcut): void => {
     if (!('act' in item)) return void editor.pick(item, wastagePct, true);
@@ -51,13 +55,16 @@ export function ProductFinder({ name, onFocus }: { name: 'catalogue' | 'picker';
       onFocus={onFocus}
       query={query}
       onQuery={setQuery}
+      rowHeight={ROW_HEIGHT}
       items={items}
       onChoose={choose}
       render={(item, option) =>
         'act' in item ? (
           <OptionRow {...option}>
             <IconTile name={item.icon} />
-            <Txt grow>{item.title}</Txt>
+            <Txt grow numberOfLines={2}>
+              {item.title}
+            </Txt>
           </OptionRow>
         ) : (
           <ProductOption product={item} {...option} />
@@ -88,6 +95,7 @@ export function SwapFinder({ id }: { id: string }): ReactElement {
       autoFocus
       query={query}
       onQuery={setQuery}
+      rowHeight={ROW_HEIGHT}
       items={useProductSearch(query)}
       onChoose={swap}
       render={(product, option) => <ProductOption product={product} {...option} />}

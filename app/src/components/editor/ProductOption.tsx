@@ -8,7 +8,7 @@ import { Photo } from '@/components/ui/Photo';
 import { VStack } from '@/components/ui/Stacks';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
-import { palette, sizes, space } from '@/constants/theme';
+import { palette, space } from '@/constants/theme';
 import { lineOfProduct } from '@/hooks/editor/reducer';
 import { useEditorState } from '@/hooks/editor/useEditor';
 import { useShop } from '@/hooks/useShop';
@@ -38,7 +38,7 @@ export function ProductOption({ product, ...option }: OptionProps & { product: P
   });
   return (
     <OptionRow {...option}>
-      <Photo path={product.photoPaths[0]} size={48} />
+      <Photo path={product.photoPaths[0]} size={54} />
       <VStack grow gap={0}>
         <Txt numberOfLines={2}>{product.name}</Txt>
         <Txt variant="meta" numberOfLines={1}>
@@ -56,12 +56,11 @@ export function ProductOption({ product, ...option }: OptionProps & { product: P
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: sizes.target + space.md,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,
   },

@@ -33,7 +33,7 @@ export function RoomHeading({ room, onAdd }: { room: string | null; onAdd: () =>
           {title}
         </Txt>
         <Txt color={palette.inkMiddle} style={{ marginRight: space.xs }}>
-          {subtotal === null ? '—' : showMoney(subtotal, currency)}
+          {subtotal !== null && showMoney(subtotal, currency)}
         </Txt>
       </HStack>
       <IconButton icon="add" label={`Add to ${title}`} onPress={add} />

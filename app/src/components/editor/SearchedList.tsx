@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { FlatList, Platform, StyleSheet, useWindowDimensions, View, type TextInputKeyPressEvent } from 'react-native';
 import { space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { EditorInput } from './EditorInput';
@@ -14,6 +13,8 @@ interface SearchedListProps<T> {
   autoFocus?: boolean;
   onFocus?: () => void;
   items: readonly T[];
+  /** With every row this high, a search costs the same on any size of list. */
+  rowHeight: number;
   render: (item: T, option: { marked: boolean; onPress: () => void }) => ReactElement;
   onChoose: (item: T) => void;
   empty?: ReactElement;
@@ -22,13 +23,15 @@ interface SearchedListProps<T> {
 }
 
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
-const NO_ANCHORING = { disabled: true };
+/** As far as Txt lets text grow. */
+const LARGEST_TEXT = 1.6;
 
 /** A search field over its results. The arrow keys move through them, and Enter chooses one. */
 export function SearchedList<T extends { id: string }>(props: SearchedListProps<T>): ReactElement {
-  const { items, query, onQuery, render, onChoose, empty, children, ...field } = props;
+  const { items, rowHeight, query, onQuery, render, onChoose, empty, children, ...field } = props;
   const wide = useIsWide();
-  const list = useRef<FlashListRef<T>>(null);
+  const height = rowHeight * Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGEST_TEXT);
+  const list = useRef<FlatList<T>>(null);
   const [cursor, setCursor] = useState<number | null>(null);
   const [focused, setFocused] = useState(false);
   const at = cursor ?? (query.trim() === '' ? -1 : 0);
@@ -44,7 +47,7 @@ export function SearchedList<T extends { id: string }>(props: SearchedListProps<
     event.preventDefault();
     const index = (Math.max(at + by, -1) + items.length) % items.length;
     setCursor(index);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   };
   const marked = focused && (wide || cursor !== null) ? at : -1;
   return (
@@ -66,16 +69,21 @@ export function SearchedList<T extends { id: string }>(props: SearchedListProps<
         {children}
       </View>
       <View style={styles.whole}>
-        <FlashList
+        <FlatList
           ref={list}
           data={items}
           extraData={marked}
           keyExtractor={(item) => item.id}
-          renderItem={({ item, index }) => render(item, { marked: index === marked, onPress: () => onChoose(item) })}
+          renderItem={({ item, index }) => (
+            <View style={{ height }}>{render(item, { marked: index === marked, onPress: () => onChoose(item) })}</View>
+          )}
+          getItemLayout={(_items, index) => ({ index, length: height, offset: index * height })}
+          initialNumToRender={10}
+          windowSize={3}
+          tabIndex={-1}
           ListEmptyComponent={empty}
           keyboardShouldPersistTaps="always"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-          maintainVisibleContentPosition={NO_ANCHORING}
         />
       </View>
     </View>

@@ -1,4 +1,4 @@
-import { showMoney } from '@quotation/domain/money';
+import { currencySymbol, showMoney } from '@quotation/domain/money';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -23,7 +23,7 @@ export function LiveTotal({ small }: { small?: boolean }): ReactElement {
         {gap ?? showLoad(reading)}
       </Txt>
       <Txt variant={small ? 'title' : 'display'} numberOfLines={1} color={reading.footer ? palette.accent : palette.inkMuted}>
-        {reading.footer ? showMoney(reading.footer.total, currency) : '—'}
+        {reading.footer ? showMoney(reading.footer.total, currency) : `${currencySymbol(currency)} —`}
       </Txt>
     </VStack>
   );

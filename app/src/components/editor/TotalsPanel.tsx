@@ -6,11 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Checkbox, Segmented } from '@/components/ui/Choices';
-import { Notice } from '@/components/ui/Notice';
 import { Hairline, HStack, VStack } from '@/components/ui/Stacks';
 import { TotalsTable } from '@/components/ui/TotalsTable';
 import { Txt } from '@/components/ui/Txt';
-import { space } from '@/constants/theme';
+import { palette, space, tones } from '@/constants/theme';
 import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
 import { useRefusal } from '@/hooks/editor/useEditorActions';
 import { useShop } from '@/hooks/useShop';
@@ -28,6 +27,8 @@ function Figures(): ReactElement {
   const listed = priced.map((line) => line.listed);
   const quoted = priced.map((line) => line.figures);
   const saving = footer ? savingBetween(listed, quoted, terms) : 0;
+  const gap = showGap(reading);
+  const gapInk = footer ? tones.amber.text : palette.danger;
   const showFirstFault = (): void => {
     try {
       contentOfCopy(copy);
@@ -37,16 +38,25 @@ function Figures(): ReactElement {
   };
   return (
     <VStack>
-      {footer && <TotalsTable footer={footer} currency={currency} taxLabel={taxLabel} />}
-      {footer && (
-        <HStack wrap justify="space-between">
-          <Txt variant="meta">{showLoad(reading)}</Txt>
-          {saving > 0 && <Badge tone="green" text={`Customer saves ${showMoney(saving, currency)}`} />}
+      {footer ? (
+        <TotalsTable footer={footer} currency={currency} taxLabel={taxLabel} />
+      ) : (
+        <HStack justify="space-between">
+          <Txt variant="title">Total</Txt>
+          <Txt variant="display" color={palette.inkMuted}>
+            {currencySymbol(currency)} —
+          </Txt>
         </HStack>
       )}
-      <Notice tone={footer ? 'amber' : 'red'} message={showGap(reading)}>
-        {waiting + wrongLines > 0 && <Button compact kind="outline" title="Go to the line" onPress={showFirstFault} />}
-      </Notice>
+      <HStack wrap justify="space-between">
+        <Txt grow={!!gap} variant="meta" color={gap ? gapInk : undefined}>
+          {gap ?? showLoad(reading)}
+        </Txt>
+        {waiting + wrongLines > 0 && (
+          <Button kind="link" title="Show me" label="Go to the unfinished line" onPress={showFirstFault} />
+        )}
+        {!gap && saving > 0 && <Badge tone="green" text={`Customer saves ${showMoney(saving, currency)}`} />}
+      </HStack>
     </VStack>
   );
 }
@@ -125,15 +135,15 @@ function FinalPrice(): ReactElement {
   );
 }
 
-/** The whole footer, and what changes it. */
-export function TotalsPanel(): ReactElement {
+/** The whole footer, and what changes it. Its rows come and go, so they stand on the side that is free to move. */
+export function TotalsPanel({ figuresLast }: { figuresLast?: boolean }): ReactElement {
   const editor = useEditor();
   const { currency } = useShop();
   const rounded = useEditorState(({ copy }) => copy.roundTotal);
   return (
     <VStack>
-      <Figures />
-      <Hairline />
+      {!figuresLast && <Figures />}
+      {!figuresLast && <Hairline />}
       <Discount />
       <FinalPrice />
       <Checkbox
@@ -141,6 +151,8 @@ export function TotalsPanel(): ReactElement {
         checked={rounded}
         onChange={(roundTotal) => editor.apply({ type: 'set', changes: { roundTotal } })}
       />
+      {figuresLast && <Hairline />}
+      {figuresLast && <Figures />}
     </VStack>
   );
 }

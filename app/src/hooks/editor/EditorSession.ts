@@ -1,5 +1,6 @@
 import type { FieldErrors } from '@quotation/domain/errors';
 import type { Product } from '@quotation/domain/records/product';
+import { isMeasured } from '@/services/editor/readParts';
 import type { WorkingCopies } from '@/services/editor/WorkingCopies';
 import type { TypedLine, WorkingCopy } from '@/services/editor/workingCopy';
 import { newId } from '@/services/newId';
@@ -108,8 +109,10 @@ export class EditorSession {
     const line = this.state.lines.get(id);
     if (line) {
       const sheets: EditorSheet[] = isQuickField(line, field) ? [] : [{ kind: 'line', id }];
-      this.show({ refusal, wanted, sheets, openLineId: id });
-      return field === 'amount' || typeof line[field as keyof TypedLine] === 'string';
+      const measured = field === 'amount' && isMeasured(line.measurements);
+      if (measured) sheets.push({ kind: 'measure', id });
+      this.show({ refusal, sheets, openLineId: id, wanted: measured ? null : wanted });
+      return typeof line[field as keyof TypedLine] === 'string';
     }
     this.show({ refusal, wanted, sheets: wanted === 'discount' && !totalsInView ? [{ kind: 'totals' }] : [] });
     return ['customerId', 'lines', 'discount', 'notes', 'validUntil'].includes(wanted);

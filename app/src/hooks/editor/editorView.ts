@@ -1,4 +1,5 @@
 import type { FieldErrors } from '@quotation/domain/errors';
+import { readLine } from '@/services/editor/readLine';
 import type { TypedLine, WorkingCopy } from '@/services/editor/workingCopy';
 
 export type EditorSheet =
@@ -44,9 +45,23 @@ export function standingRefusal(refusal: FieldErrors, before: WorkingCopy, after
   return Object.fromEntries(Object.entries(refusal).filter(([field]) => subject(before, field) === subject(after, field)));
 }
 
+/** A line's marked fields, with their messages. A wrong value is marked at once, and a blank one only after a refused save. */
+export function faultsOf({ copy, refusal }: { copy: WorkingCopy; refusal: FieldErrors }, line: TypedLine): [string, string][] {
+  const refused = Object.entries(refusal).filter(([name]) => name.startsWith(line.id));
+  return [
+    ...Object.entries(readLine(line, copy.taxPct).wrong),
+    ...refused.map(([name, message]): [string, string] => [name.slice(line.id.length + 1), message]),
+  ];
+}
+
 /** The fields that open in the row. The others are in the line's sheet. */
 export function isQuickField(line: TypedLine, field: string): boolean {
   return ['nameSnapshot', 'amount', 'lineDiscountPct', line.entry === 'qty' ? 'unitPrice' : 'wastagePct'].includes(field);
+}
+
+/** A typed scan would otherwise add a line unseen, behind the sheet. */
+export function takesScans({ sheets }: EditorView): boolean {
+  return sheets.every(({ kind }) => kind === 'products' || kind === 'scan');
 }
 
 /** While one of these is open, the open line's fields are in it rather than in the list. */

@@ -15,15 +15,15 @@ export function showAmount({ input }: PricedLine): string {
   return showWorking(input) ?? showQuantity(input.qty, input.unit);
 }
 
-/** `₹5,900.00 / piece with GST (₹5,000.00 before) · 20% off` */
+/** `₹5,900.00 / piece with GST · 20% off · ₹5,000.00 before GST`, which wraps only between its parts. */
 export function showTerms({ input }: PricedLine, taxPct: number, { currency, taxLabel }: Letterhead): string {
-  const before = input.priceIncludesTax ? ` with ${taxLabel} (${showMoney(rateBeforeTax(input, taxPct), currency)} before)` : '';
-  const terms = [
-    showRate(input.unitPrice, input.unit, currency) + before,
-    input.lineDiscountPct && `${showNumber(input.lineDiscountPct)}% off`,
-    input.taxPct !== undefined && input.taxPct !== taxPct && `${taxLabel} ${showNumber(input.taxPct)}%`,
-  ];
-  return terms.filter(Boolean).join(' · ');
+  const more = [
+    input.lineDiscountPct ? `${showNumber(input.lineDiscountPct)}% off` : [],
+    input.priceIncludesTax ? `${showMoney(rateBeforeTax(input, taxPct), currency)} before ${taxLabel}` : [],
+    input.taxPct !== undefined && input.taxPct !== taxPct ? `${taxLabel} ${showNumber(input.taxPct)}%` : [],
+  ].flat();
+  const rate = showRate(input.unitPrice, input.unit, currency) + (input.priceIncludesTax ? ` with ${taxLabel}` : '');
+  return [rate, ...more.map((part) => part.replaceAll(' ', '\u00A0'))].join(' · ');
 }
 
 /** `Covers 356.5 sq ft, 0.1 sq ft spare` */
