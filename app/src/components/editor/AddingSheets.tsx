@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Viewfinder } from '@/components/scan/Viewfinder';
 import { Button } from '@/components/ui/Button';
-import { palette, space } from '@/constants/theme';
+import { Icon } from '@/components/ui/Icon';
 import { HStack } from '@/components/ui/Stacks';
+import { Tappable } from '@/components/ui/Tappable';
+import { Txt } from '@/components/ui/Txt';
+import { palette, sizes, space } from '@/constants/theme';
 import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
 import { useEditorScan } from '@/hooks/editor/useEditorScan';
 import { roomTitle } from '@/services/editor/wording';
@@ -35,17 +38,41 @@ export function ProductPicker(): ReactElement {
   );
 }
 
+/** The camera rests while a figure is typed, or a tag passing through its view would cut the figure short. */
 export function TagScanner(): ReactElement {
+  const onScan = useEditorScan(false);
+  const [typing, setTyping] = useState(false);
+  const scanNext = (): void => {
+    Keyboard.dismiss();
+    setTyping(false);
+  };
   return (
     <>
-      <Viewfinder onScan={useEditorScan(false)} style={styles.camera} />
-      <OpenLineDock onDone={Keyboard.dismiss} />
+      {typing ? (
+        <Tappable onPress={scanNext} style={styles.resting}>
+          <Icon name="scan-outline" color={palette.onAccent} />
+          <Txt variant="amount" color={palette.onAccent}>
+            Scan the next tag
+          </Txt>
+        </Tappable>
+      ) : (
+        <Viewfinder onScan={onScan} />
+      )}
+      <OpenLineDock onFocus={() => setTyping(true)} onDone={scanNext} />
       <AddingBar />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  camera: { flex: 1, overflow: 'hidden' },
+  resting: {
+    flex: 1,
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    backgroundColor: palette.bar,
+  },
   bar: { paddingHorizontal: space.md, paddingVertical: 6, borderTopWidth: 1, borderTopColor: palette.hairline },
 });

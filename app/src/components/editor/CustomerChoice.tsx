@@ -19,9 +19,7 @@ export function CustomerChoice(): ReactElement {
   const customer = useRow('customers', customerId);
   const error = useEditorState(({ refusal }) => refusal.customerId);
   useWhenWanted('customerId', () => reveal(block.current));
-  const details = customer
-    ? [customer.phone, customer.address].filter(Boolean).join(' · ')
-    : 'By name or phone, or add a new one';
+  const details = customer ? [customer.phone, customer.address].filter(Boolean).join(' · ') : 'Search, or add a new one';
   return (
     <View ref={block} style={{ gap: space.sm }}>
       <SectionHeading title="Customer" />

@@ -12,6 +12,7 @@ import { useShopStore } from '@/hooks/useShopStore';
 import { duplicateOfCopy } from '@/services/editor/openings';
 import { workingCopiesOf } from '@/services/editor/WorkingCopies';
 import { holdsWork } from '@/services/editor/workingCopy';
+import { showToastAfterSheet } from '@/services/editor/showToastAfterSheet';
 import { askToConfirm } from '@/services/prompts';
 
 export function EditorMenu(): ReactElement {
@@ -28,6 +29,7 @@ export function EditorMenu(): ReactElement {
     const twin = duplicateOfCopy(copy, shop, new Date().toISOString());
     workingCopiesOf(notes).open(twin);
     navigation.setParams({ id: twin.id, line: undefined });
+    showToastAfterSheet('You are now in the duplicate');
   };
   const discard = async (): Promise<void> => {
     const title = saved ? 'Discard these changes?' : 'Discard this quotation?';

@@ -6,7 +6,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Segmented, type Choice } from '@/components/ui/Choices';
 import { FieldError } from '@/components/ui/Field';
 import { HStack, VStack } from '@/components/ui/Stacks';
-import { space } from '@/constants/theme';
+import { sizes, space } from '@/constants/theme';
 import { faultsOf } from '@/hooks/editor/editorView';
 import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
 import { useRow } from '@/hooks/useRow';
@@ -22,15 +22,21 @@ function entryChoices({ unit }: TypedLine): Choice<EntryUnit>[] {
   ];
 }
 
-/** What is typed for nearly every line. Enter closes it and returns to the product search, where there is one. */
-export function LineFields({ line, onDone }: { line: TypedLine; onDone: () => void }): ReactElement {
+export interface LineFieldEvents {
+  /** Enter was pressed. */
+  onDone: () => void;
+  onFocus?: () => void;
+}
+
+/** What is typed for nearly every line. */
+export function LineFields({ line, onDone, onFocus }: LineFieldEvents & { line: TypedLine }): ReactElement {
   const editor = useEditor();
   const change = useLineChange(line);
   const isTile = useRow('products', line.productId)?.category === 'tile';
   const fault = useEditorState((state) => faultsOf(state, line).find(([field]) => field !== 'nameSnapshot')?.[1]);
   const { id, entry } = line;
   const takesArea = areaObstacle(line) === null;
-  const each = { line, grow: true, hideError: true, enterKeyHint: 'done', onSubmitEditing: onDone } as const;
+  const each = { line, grow: true, hideError: true, enterKeyHint: 'done', onSubmitEditing: onDone, onFocus } as const;
   const chooseEntry = (next: EntryUnit): void => {
     change({ entry: next });
     editor.show({ wanted: `${id}.amount` });
@@ -59,7 +65,7 @@ export function LineFields({ line, onDone }: { line: TypedLine; onDone: () => vo
       </HStack>
       <FieldError message={fault} />
       {!fault && takesArea && <CoverNote line={line} />}
-      <HStack wrap gap={space.xs} justify="flex-end">
+      <HStack wrap gap={0} justify="flex-end">
         {(takesArea || isTile || entry !== 'qty') && (
           <View style={styles.entry}>
             <Segmented label="Entered as" choices={entryChoices(line)} value={entry} onChange={chooseEntry} />
@@ -84,6 +90,6 @@ export function LineFields({ line, onDone }: { line: TypedLine; onDone: () => vo
 }
 
 const styles = StyleSheet.create({
-  entry: { flexGrow: 1, flexBasis: 156, maxWidth: 280, marginRight: 'auto' },
-  link: { paddingHorizontal: 6 },
+  entry: { flexGrow: 1, flexBasis: 152, maxWidth: 300, marginRight: 'auto' },
+  link: { minWidth: sizes.target, paddingHorizontal: space.xs },
 });

@@ -1,9 +1,9 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { palette, radii, space } from '@/constants/theme';
 import { faultsOf, isAdding } from '@/hooks/editor/editorView';
-import { useEditor, useEditorState, useWhenWanted } from '@/hooks/editor/useEditor';
+import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
 import { useReveal } from '@/hooks/editor/useReveal';
 import { LineFields } from './LineFields';
 import { lineName, LineSummary } from './LineSummary';
@@ -16,7 +16,8 @@ export const LineRow = memo(function LineRow({ id }: { id: string }): ReactEleme
   const line = useEditorState((state) => state.lines.get(id));
   const open = useEditorState((state) => state.openLineId === id && !isAdding(state));
   const faulty = useEditorState((state) => !!line && faultsOf(state, line).length > 0);
-  useWhenWanted(id, () => reveal(card.current));
+  const refusal = useEditorState((state) => open && state.refusal);
+  useEffect(() => void (refusal && reveal(card.current)), [refusal, reveal]);
   if (!line) return null;
 
   const close = (): void => {

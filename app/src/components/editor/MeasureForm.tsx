@@ -60,21 +60,13 @@ export function MeasureForm({ line }: { line: TypedLine }): ReactElement {
         />
       ))}
       <HStack align="stretch">
+        <Button grow compact kind="dashed" title="+ Floor or wall" label="Add a floor or wall" onPress={() => add(false)} />
         <Button
           grow
           compact
           kind="dashed"
-          icon="add"
-          title="Floor or wall"
-          label="Add a floor or wall"
-          onPress={() => add(false)}
-        />
-        <Button
-          grow
-          compact
-          kind="dashed"
-          icon="remove"
-          title="Door or window"
+
+          title="− Door, window"
           label="Take off a door or window"
           onPress={() => add(true)}
         />

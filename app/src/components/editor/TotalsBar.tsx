@@ -11,19 +11,27 @@ import { useShop } from '@/hooks/useShop';
 import { readCopy } from '@/services/editor/readCopy';
 import { showGap, showLoad } from '@/services/editor/wording';
 
+/** More characters than this do not fit a small phone at the larger size. */
+const LONG_TOTAL = 12;
+
 /** Follows every keystroke. While a figure is wrong it shows a dash, never the last good total. */
 export function LiveTotal({ small }: { small?: boolean }): ReactElement {
   const { currency } = useShop();
   const reading = useEditorState(({ copy }) => readCopy(copy));
   const gap = showGap(reading);
+  const total = reading.footer ? showMoney(reading.footer.total, currency) : `${currencySymbol(currency)} —`;
   const gapInk = reading.footer ? tones.amber.text : palette.danger;
   return (
     <VStack grow gap={0}>
       <Txt variant="meta" numberOfLines={1} color={gap ? gapInk : undefined}>
         {gap ?? showLoad(reading)}
       </Txt>
-      <Txt variant={small ? 'title' : 'display'} numberOfLines={1} color={reading.footer ? palette.accent : palette.inkMuted}>
-        {reading.footer ? showMoney(reading.footer.total, currency) : `${currencySymbol(currency)} —`}
+      <Txt
+        variant={small || total.length > LONG_TOTAL ? 'title' : 'display'}
+        numberOfLines={1}
+        color={reading.footer ? palette.accent : palette.inkMuted}
+      >
+        {total}
       </Txt>
     </VStack>
   );

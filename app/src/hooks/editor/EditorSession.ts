@@ -1,6 +1,7 @@
 import type { FieldErrors } from '@quotation/domain/errors';
 import type { Product } from '@quotation/domain/records/product';
 import { isMeasured } from '@/services/editor/readParts';
+import { showToastAfterSheet } from '@/services/editor/showToastAfterSheet';
 import type { WorkingCopies } from '@/services/editor/WorkingCopies';
 import type { TypedLine, WorkingCopy } from '@/services/editor/workingCopy';
 import { newId } from '@/services/newId';
@@ -57,9 +58,11 @@ export class EditorSession {
 
   /** False when it was refused, which the user is told. */
   apply(edit: Edit): boolean {
-    if (this.finished) return false;
+    // An Undo can outlive its editor, so the copy is taken as it now stands.
+    const copy = this.copies.get(this.state.copy.id);
+    if (!copy) return false;
     try {
-      this.copies.put(editedCopy(this.state.copy, edit));
+      this.copies.put(editedCopy(copy, edit));
     } catch (error) {
       showToast(problemOf(error).message, { tone: 'problem' });
       return false;
@@ -72,8 +75,7 @@ export class EditorSession {
   applyWithUndo(edit: Edit, ids: readonly string[], message: string): void {
     const undo: Edit = { type: 'restore', from: this.state.copy, ids, room: edit.type === 'removeRoom' ? edit.room : null };
     this.apply(edit);
-    // A sheet that is closing would take the toast with it.
-    setTimeout(() => showToast(message, { action: { label: 'Undo', onPress: () => this.apply(undo) } }));
+    showToastAfterSheet(message, { action: { label: 'Undo', onPress: () => this.apply(undo) } });
   }
 
   removeLine({ id, nameSnapshot }: TypedLine): void {

@@ -15,7 +15,7 @@ export interface EditorView {
   sheets: readonly EditorSheet[];
   /** Closing the sheet would lose something that is not part of the copy. */
   sheetHasTyping: boolean;
-  /** The field that should take the focus, or the line that should come into view. */
+  /** The field that the user should be brought to. */
   wanted: string | null;
   /** Why the last save was refused, by field. */
   refusal: FieldErrors;
@@ -42,7 +42,8 @@ export function standingRefusal(refusal: FieldErrors, before: WorkingCopy, after
     if (field.includes('.')) return copy.lines.find((line) => field.startsWith(line.id));
     return field === 'discount' ? copy : copy[field as keyof WorkingCopy];
   };
-  return Object.fromEntries(Object.entries(refusal).filter(([field]) => subject(before, field) === subject(after, field)));
+  const standing = Object.entries(refusal).filter(([field]) => subject(before, field) === subject(after, field));
+  return standing.length === Object.keys(refusal).length ? refusal : Object.fromEntries(standing);
 }
 
 /** A line's marked fields, with their messages. A wrong value is marked at once, and a blank one only after a refused save. */

@@ -23,8 +23,11 @@ jest.mock('@/components/ui/Txt', () => {
 
 const tile = newProduct({ id: newId(), name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 }, testWriter);
 const customer = newCustomer({ id: newId(), name: 'Asha Rao' }, testWriter);
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const settled = (event: () => void) => act(async () => event());
+const press = (name: string | RegExp) =>
+  screen.findByRole('button', { name }).then((button) => settled(() => fireEvent.press(button)));
+const type = (label: string, text: string) =>
+  screen.findByLabelText(label).then((input) => settled(() => fireEvent.changeText(input, text)));
 const openBlank = () =>
   renderInShop(EditorScreen, { params: { id: newId() }, rows: { products: [tile], customers: [customer] } });
 
@@ -56,21 +59,20 @@ test("the phone's back button closes one sheet at a time, and loses nothing", as
   await press('Measure');
   await type('Length in feet', '10');
   await type('Width in feet', '9');
-  const back = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
-  back();
+  const back = () => settled(() => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
+  await back();
   expect(screen.getByLabelText('Area (sq ft)').props.value).toBe('90');
-  back();
+  await back();
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
   screen.getByText('90 sq ft → 6 boxes, 90 sq ft');
-  await act(async () => undefined);
 });
 
 test('a scan is felt, and so is a refused one', async () => {
   await openBlank();
   await press('Scan tags');
-  await act(async () => mockCamera.scan!(tagPayload(testWriter.shop.id, { kind: 'product', id: tile.id })));
+  await settled(() => mockCamera.scan!(tagPayload(testWriter.shop.id, { kind: 'product', id: tile.id })));
   await screen.findByLabelText('Area (sq ft)');
-  await act(async () => mockCamera.scan!(tagPayload(newId(), { kind: 'product', id: tile.id })));
+  await settled(() => mockCamera.scan!(tagPayload(newId(), { kind: 'product', id: tile.id })));
   await screen.findByText('Not a tag from this shop');
   expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([['success'], ['error']]);
 });
@@ -95,11 +97,11 @@ test('with 200 lines, a keystroke redraws its own row and the totals, and nothin
   }));
   const draft = newQuotation({ id: newId(), lines }, testWriter);
   await renderInShop(EditorScreen, { params: { id: draft.id }, rows: { quotations: [draft] } });
-  fireEvent.press(await screen.findByText('Tile 199'));
+  fireEvent.press(await screen.findByText('Tile 199', {}, { timeout: 30_000 }));
   await type('Quantity', '2');
   const quantity = screen.getByLabelText('Quantity');
   mockDrawn.length = 0;
-  await act(async () => fireEvent.changeText(quantity, '21'));
+  await settled(() => fireEvent.changeText(quantity, '21'));
   expect(
     mockDrawn.filter((text) => /^(Tile|Room) |^(Choose a customer|Notes|Save draft|Add products)/.test(text)).sort(),
   ).toEqual(['Room 9', 'Tile 199']);

@@ -53,7 +53,8 @@ export function duplicateOfQuotation(source: Quotation, shop: Shop, now: Instant
 export function duplicateOfCopy(source: WorkingCopy, shop: Shop, now: Instant): WorkingCopy {
   const { id, createdAt, validUntil } = blankCopy(shop, now);
   const duplicatedFromId = source.baseUpdatedAt ? source.id : source.duplicatedFromId;
-  return { ...source, id, createdAt, validUntil, duplicatedFromId, baseUpdatedAt: undefined, touched: true, oldPrices: true };
+  const oldPrices = source.oldPrices || !!source.baseUpdatedAt;
+  return { ...source, id, createdAt, validUntil, duplicatedFromId, oldPrices, baseUpdatedAt: undefined, touched: true };
 }
 
 /** Unsaved work if there is any, else the saved draft as it now stands. Null when there is neither. */

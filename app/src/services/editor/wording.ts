@@ -12,7 +12,8 @@ export function counted(count: number, noun: string): string {
 
 /** `18 pieces`, or `330 sq ft + 8% → 23 boxes, 356.5 sq ft` */
 export function showAmount({ input }: PricedLine): string {
-  return showWorking(input) ?? showQuantity(input.qty, input.unit);
+  // A number and its unit stay on one line.
+  return (showWorking(input) ?? showQuantity(input.qty, input.unit)).replace(/(\d|sq) (?=[a-z])/g, '$1\u00A0');
 }
 
 /** `₹5,900.00 / piece with GST · 20% off · ₹5,000.00 before GST`, which wraps only between its parts. */
