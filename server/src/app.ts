@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import { LIMITS } from '@quotation/domain/limits';
 import AsyncLock from 'async-lock';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { EventEmitter } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
@@ -10,9 +10,13 @@ import type { Storage } from './db/storage';
 import { guardRoutes } from './plugins/access';
 import { readInput } from './plugins/input';
 import { sendLiveUpdates } from './plugins/liveUpdates';
+import { describeRoutes } from './plugins/openApi';
 import { answerWithProblems, logFailure, sendProblem } from './plugins/problems';
 import { setSecurityHeaders } from './plugins/securityHeaders';
-import { healthRoutes } from './routes/health';
+import { sweepRegularly } from './plugins/sweeping';
+import { aboutRoutes } from './routes/about';
+import { analyticsRoutes } from './routes/analytics';
+import { deletionRoutes } from './routes/deletionRequests';
 import { joiningRoutes } from './routes/joining';
 import { mediaRoutes } from './routes/media';
 import { recordRoutes } from './routes/records';
@@ -23,9 +27,9 @@ import { smtpMailer, type MailSettings } from './services/mail';
 import { passwordsAt, type PasswordCost } from './services/secrets';
 import { newThrottles } from './services/throttles';
 
-export const USUAL_CALLS_PER_MINUTE = 3000;
+const USUAL_CALLS_PER_MINUTE = 3000;
 const REQUEST_TIMEOUT_MS = 120_000;
-const ROUTES = [healthRoutes, signInRoutes, joiningRoutes, recordRoutes, mediaRoutes];
+const ROUTES = [aboutRoutes, signInRoutes, joiningRoutes, recordRoutes, mediaRoutes, analyticsRoutes, deletionRoutes];
 
 export interface AppOptions {
   /** The built web app. Without it only the API is served. */
@@ -33,8 +37,8 @@ export interface AppOptions {
   publicUrl?: string;
   mail?: MailSettings;
   tls?: { cert: Buffer; key: Buffer };
-  /** The addresses of the TLS proxy in front. */
-  trustProxy?: string;
+  /** Which peers are the TLS proxy in front. */
+  trustProxy?: FastifyServerOptions['trustProxy'];
   callsPerMinute?: number;
   logger?: FastifyServerOptions['logger'];
   /** For tests, as is `passwordCost`. No setting reaches either. */
@@ -76,7 +80,7 @@ export function buildApp(storage: Storage, options: AppOptions = {}): QuotationS
     trustProxy: options.trustProxy,
     logger: options.logger,
     // A URL can hold a customer's name or phone.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
@@ -87,7 +91,9 @@ export function buildApp(storage: Storage, options: AppOptions = {}): QuotationS
   answerWithProblems(app);
   setSecurityHeaders(app, Boolean(options.tls ?? options.trustProxy));
   readInput(app);
+  describeRoutes(app);
   sendLiveUpdates(app, backend);
+  sweepRegularly(app, backend);
   app.register(compress, {
     globalDecompression: false,
     threshold: 16 * 1024,

@@ -1,4 +1,4 @@
-import type pg from 'pg';
+import type { Relay } from './relay';
 import type { Db } from './tables';
 
 /** An open database, and the few things that SQLite and PostgreSQL do differently. */
@@ -7,7 +7,7 @@ export interface Engine {
   /** For long reads, which must not hold up other requests. */
   reader: Db;
   /** Set on PostgreSQL, where server processes tell each other of changes through it. */
-  pool?: pg.Pool;
+  relay?: Relay;
   /** Holds other processes back until this transaction ends. */
   lockSchema(transaction: Db): Promise<void>;
   /** Clears deleted rows out of the database's files. */

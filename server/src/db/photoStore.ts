@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { link, mkdir, open, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { codeOf } from './failures';
 
 export interface PhotoStore {
+  names(shopId: string): Promise<string[]>;
   read(shopId: string, name: string): Promise<Buffer | undefined>;
   /** Resolves once the bytes are on disk. A name that is taken keeps what it has. */
   add(shopId: string, name: string, bytes: Buffer): Promise<void>;
@@ -25,6 +26,10 @@ function ignoring(code: string): (error: unknown) => undefined {
 
 export function photosOnDisk(root: string): PhotoStore {
   return {
+    async names(shopId) {
+      const files = await readdir(join(root, shopId)).catch(ignoring('ENOENT'));
+      return files?.filter((name) => name.endsWith('.jpg')) ?? [];
+    },
     read: (shopId, name) => readFile(join(root, shopId, name)).catch(ignoring('ENOENT')),
     async add(shopId, name, bytes) {
       const folder = join(root, shopId);

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Engine } from './engine';
+import { relayThrough } from './relay';
 import { ALL_TABLES, type Db } from './tables';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -19,7 +20,7 @@ export function openPostgres(connectionString: string): Engine {
   return {
     db,
     reader: db,
-    pool,
+    relay: relayThrough(pool),
     async lockSchema(transaction) {
       await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(transaction);
     },

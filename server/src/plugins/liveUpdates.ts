@@ -1,34 +1,22 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { ShopChange } from '@quotation/domain/api';
 import type { FastifyInstance } from 'fastify';
+import { randomUUID } from 'node:crypto';
 import { Server } from 'socket.io';
 import type { Backend } from '../services/backend';
 import { Refusal } from '../services/refusals';
 import { callerWith, staffOf } from '../services/sessions';
-import { logFailure } from './problems';
 
-type Hints = { 'shop:changed': (change: ShopChange) => void };
+type Sockets = Server<Record<string, never>, { 'shop:changed': (change: ShopChange) => void }>;
+type News = { shopId: string; change: ShopChange } | { endedSession: string };
 
 /** A client sends nothing but its token. */
 const LARGEST_MESSAGE_BYTES = 4096;
 
-/** Tells a shop's members of each committed change, for as long as their tokens last. */
-export function sendLiveUpdates(app: FastifyInstance, backend: Backend): void {
-  const io = new Server<Record<string, never>, Hints>(app.server, {
-    serveClient: false,
-    maxHttpBufferSize: LARGEST_MESSAGE_BYTES,
-  });
-  if (backend.pool) {
-    io.adapter(
-      createAdapter(backend.pool, { errorHandler: (error) => logFailure(app.log, 'reach the other server processes', error) }),
-    );
-  }
-
+function admitMembers(io: Sockets, backend: Backend): void {
   async function roomsFor(token: unknown): Promise<string[]> {
     const caller = await callerWith(backend, typeof token === 'string' ? token : '');
     return [`shop ${staffOf(caller).shopId}`, `session ${caller.sessionId}`];
   }
-
   io.use((socket, next) => {
     roomsFor(socket.handshake.auth.token).then(
       async (rooms) => {
@@ -42,14 +30,41 @@ export function sendLiveUpdates(app: FastifyInstance, backend: Backend): void {
     );
   });
   // A token that ended during the handshake was announced before this socket could hear it.
-  io.on('connection', (socket) => void roomsFor(socket.handshake.auth.token).catch(() => socket.disconnect(true)));
+  io.on('connection', (socket) => void roomsFor(socket.handshake.auth.token).catch(() => socket.conn.close()));
+}
 
-  backend.announcements.on('changed', (shopId, change) => io.to(`shop ${shopId}`).emit('shop:changed', change));
-  backend.announcements.on('signedOut', (sessionIds) => {
-    for (const id of sessionIds) io.in(`session ${id}`).disconnectSockets(true);
+/** Tells a shop's members of each committed change, for as long as their tokens last. */
+export function sendLiveUpdates(app: FastifyInstance, backend: Backend): void {
+  const io: Sockets = new Server(app.server, { serveClient: false, maxHttpBufferSize: LARGEST_MESSAGE_BYTES });
+  const { relay, announcements } = backend;
+  const thisProcess = randomUUID();
+  admitMembers(io, backend);
+
+  function deliver(news: News): void {
+    if ('change' in news) io.to(`shop ${news.shopId}`).emit('shop:changed', news.change);
+    else io.in(`session ${news.endedSession}`).disconnectSockets(true);
+  }
+  function spread(news: News): void {
+    deliver(news);
+    if (relay) backend.inBackground('reach the other server processes', () => relay.send(JSON.stringify([thisProcess, news])));
+  }
+
+  announcements.on('changed', (shopId, change) => spread({ shopId, change }));
+  announcements.on('signedOut', (sessionIds) => sessionIds.forEach((endedSession) => spread({ endedSession })));
+
+  let stopListening: (() => Promise<void>) | undefined;
+  app.addHook('onReady', async () => {
+    stopListening = await relay?.listen({
+      message(text) {
+        const [sender, news]: [string, News] = JSON.parse(text);
+        if (sender !== thisProcess) deliver(news);
+      },
+      // With its transport closed a client comes back, proves its token and catches up. After a disconnect it would not.
+      resumed: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
+    });
   });
-
-  // Closing the transports, where disconnecting would tell clients not to come back.
-  app.addHook('preClose', async () => void io.engine.close());
-  app.addHook('onClose', async () => io.of('/').adapter.close());
+  app.addHook('preClose', async () => {
+    io.engine.close();
+    await stopListening?.();
+  });
 }

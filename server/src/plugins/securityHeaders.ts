@@ -1,5 +1,6 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import { Refusal } from '../services/refusals';
 
 const SELF = "'self'";
 const MADE_ON_THE_DEVICE = ['data:', 'blob:'];
@@ -27,8 +28,10 @@ export function setSecurityHeaders(app: FastifyInstance, overTls: boolean): void
     contentSecurityPolicy: { useDefaults: false, directives },
     strictTransportSecurity: overTls && { includeSubDomains: false },
   });
-  app.addHook('onRequest', (_, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('permissions-policy', 'camera=(self), microphone=(), geolocation=()');
-    done();
+    // A proxy that also passes plain HTTP on must not put the API there.
+    const inTheClear = overTls && request.headers['x-forwarded-proto'] === 'http';
+    done(inTheClear ? new Refusal(403, { code: 'tls_required', message: 'Use the https:// address of this server' }) : undefined);
   });
 }

@@ -17,6 +17,11 @@ import { unlessBlank } from './listQueries';
 const tags = ['media'];
 const FORM = 'Send the photo as multipart/form-data, with one `file` and an optional `id`';
 const formFields = z.object({ id: unlessBlank(uuid()) });
+const formBody = {
+  type: 'object',
+  required: ['file'],
+  properties: { id: { type: 'string', format: 'uuid' }, file: { type: 'string', contentMediaType: 'image/jpeg' } },
+};
 
 async function readForm(request: FastifyRequest): Promise<{ id?: unknown; file?: Buffer }> {
   const form: { id?: unknown; file?: Buffer } = {};
@@ -35,7 +40,7 @@ async function readForm(request: FastifyRequest): Promise<{ id?: unknown; file?:
 export function mediaRoutes(api: Api, backend: Backend): void {
   api.register(async (uploads) => {
     await uploads.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 4, fieldSize: 200 } });
-    uploads.post('/media', { schema: { tags, summary: 'Store a JPEG' }, config: { success: 201 } }, async (request) => {
+    uploads.post('/media', { schema: { tags, summary: 'Store a JPEG' }, config: { success: 201, formBody } }, async (request) => {
       const { file, ...fields } = await readForm(request);
       if (!file) throw invalid('file', FORM);
       const { id = randomUUID() } = parseInput(formFields, fields);

@@ -1,0 +1,74 @@
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { Db } from './tables';
+
+const TOP = 10;
+
+export interface Scope {
+  shopId: string;
+  /** The range takes in `from` and leaves out `until`. */
+  from: number;
+  until: number;
+  /** Only this member's quotations. */
+  uid?: string;
+}
+
+export interface Earner {
+  id: string;
+  /** The JSON of the product or customer as it is now, if the shop has it. */
+  doc: string | null;
+  quotedName: string;
+  value: number;
+}
+
+function reached(column: 'sent_at' | 'accepted_at', { shopId, from, until, uid }: Scope): Expression<SqlBool> {
+  const at = sql.ref(`q.${column}`);
+  return sql`q.shop_id = ${shopId} and ${at} >= ${from} and ${at} < ${until} ${uid ? sql`and q.created_by = ${uid}` : sql``}`;
+}
+
+function earned(scope: Scope): Expression<SqlBool> {
+  return sql`${reached('accepted_at', scope)}
+    and not exists (select 1 from purchase_orders o where o.quotation_id = q.id and o.status = 'cancelled')`;
+}
+
+export function sentFigures(db: Db, scope: Scope): Promise<{ count: number; accepted: number; value: number }> {
+  return db
+    .selectFrom('quotations as q')
+    .select([
+      sql<number>`count(*)`.as('count'),
+      sql<number>`count(accepted_at)`.as('accepted'),
+      sql<number>`coalesce(sum(total), 0)`.as('value'),
+    ])
+    .where(reached('sent_at', scope))
+    .executeTakeFirstOrThrow();
+}
+
+/** Every time zone's day begins on a quarter of an hour, so these sums can be added up into any shop's days. */
+export function revenueByQuarterHour(db: Db, scope: Scope): Promise<{ start: number; value: number }[]> {
+  return db
+    .selectFrom('quotations as q')
+    .select([sql<number>`accepted_at / 900000 * 900000`.as('start'), sql<number>`sum(taxable)`.as('value')])
+    .where(earned(scope))
+    .groupBy('start')
+    .execute();
+}
+
+async function top(db: Db, table: 'products' | 'customers', shopId: string, sums: RawBuilder<unknown>): Promise<Earner[]> {
+  const { rows } = await sql<Earner>`
+    select best.id, named.doc, best.name as "quotedName", best.value
+    from (${sums} order by value desc, id limit ${sql.lit(TOP)}) best
+    left join ${sql.table(table)} named on named.id = best.id and named.shop_id = ${shopId}
+    order by best.value desc, best.id`.execute(db);
+  return rows;
+}
+
+export function bestProducts(db: Db, scope: Scope): Promise<Earner[]> {
+  const sums = sql`select s.product_id as id, max(s.name) as name, sum(s.value) as value
+    from quotations q join sales s on s.quotation_id = q.id where ${earned(scope)} group by s.product_id`;
+  return top(db, 'products', scope.shopId, sums);
+}
+
+export function bestCustomers(db: Db, scope: Scope): Promise<Earner[]> {
+  const sums = sql`select q.customer_id as id, '' as name, sum(q.taxable) as value
+    from quotations q where ${earned(scope)} group by q.customer_id`;
+  return top(db, 'customers', scope.shopId, sums);
+}

@@ -1,0 +1,21 @@
+import { ANALYTICS_RANGES } from '@quotation/domain/api';
+import { oneOf, uuid } from '@quotation/domain/schemas/fields';
+import { z } from 'zod';
+import { analyticsFor } from '../services/analytics';
+import type { Backend } from '../services/backend';
+import { staffOf } from '../services/sessions';
+import type { Api } from './api';
+import { unlessBlank } from './listQueries';
+
+const USUAL_DAYS = 30;
+
+const querystring = z.object({
+  days: unlessBlank(oneOf('days', ANALYTICS_RANGES.map(String))).describe('30 unless given'),
+  uid: unlessBlank(uuid('uid')).describe("Whose figures to give. Only the owner may ask for another member's"),
+});
+
+export function analyticsRoutes(api: Api, backend: Backend): void {
+  api.get('/analytics', { schema: { tags: ['analytics'], summary: 'Sales figures', querystring } }, ({ caller, query }) =>
+    analyticsFor(backend, staffOf(caller), Number(query.days ?? USUAL_DAYS), query.uid),
+  );
+}
