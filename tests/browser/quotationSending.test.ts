@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import type { Quotation } from '@quotation/domain/records/quotation';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { pdfText, scanPdfPage } from '../support/pdf';
-import { downloadBy, openQuotation, storeDraft, storeSent, TILE_LINE } from '../support/quotationSamples';
+import { PHONE } from '../support/browser';
+import { addLine, chooseCustomer, editQuotation, field, press, startQuotation, storeProduct } from '../support/editorSteps';
+import { pdfImages, pdfText, scanPdfPage } from '../support/pdf';
+import { downloadBy, openQuotation, plainJpeg, storeDraft, storeSent, TILE_LINE } from '../support/quotationSamples';
 import { signUpOwner, type TestMember } from '../support/server';
 import { setUpShowroom } from '../support/showroom';
 
@@ -34,10 +37,10 @@ test('a dismissed share sheet leaves the quotation sent, with Share again', asyn
   const page = await showroom.openAs(owner);
   await openQuotation(page, draft);
   const shared = await giveShareSheet(page, 'AbortError');
-  await button(page, 'Mark sent').click();
+  await press(page, 'Mark sent');
   await expect.poll(async () => (await stored(owner, draft)).status).toBe('sent');
   expect(await shared()).toEqual([]);
-  await button(page, 'Share again').click();
+  await press(page, 'Share again');
   await expect.poll(shared).toEqual(['QT-0001 Asha Rao.pdf application/pdf %PDF']);
 });
 
@@ -47,26 +50,97 @@ test('when making the PDF outlasts the tap, one more tap shares it, even after t
   const page = await showroom.openAs(owner);
   await openQuotation(page, draft);
   const shared = await giveShareSheet(page, 'NotAllowedError');
-  await button(page, 'Edit').click();
+  await press(page, 'Edit');
   await page.waitForURL(/editor/);
-  await button(page, 'Mark sent').click();
+  await press(page, 'Mark sent');
   await page.waitForURL(/quotations/);
   await page.getByRole('dialog', { name: 'The PDF is ready' }).getByRole('button', { name: 'Share' }).click();
   await expect.poll(shared).toEqual(['QT-0001 Asha Rao.pdf application/pdf %PDF']);
 });
 
-test('a PDF that cannot be made leaves a draft, and a second try sends it', async () => {
+test('a PDF that cannot be made leaves a draft with the latest edits, and a second try sends it', async () => {
   const owner = await signUpOwner(showroom.server.url);
   const draft = await storeDraft(owner, {}, { name: 'પટેલ' });
+  await storeProduct(owner, { name: 'Basin tap', price: 900 });
   const page = await showroom.openAs(owner);
   await page.route(/NotoSans|writePdf/, (route) => route.abort());
-  await openQuotation(page, draft);
-  await button(page, 'Mark sent').click();
+  await editQuotation(page, draft);
+  await addLine(page, 'Basin tap', '2');
+  await press(page, 'Mark sent');
   await page.getByText(/The PDF could not be made/).waitFor();
-  expect(await heading(page).textContent()).toContain('Draft');
-  expect((await stored(owner, draft)).status).toBe('draft');
+  await expect.poll(() => stored(owner, draft)).toMatchObject({ status: 'draft', subtotal: 2150 });
   await page.unrouteAll();
-  expect(pdfText((await downloadBy(page, 'Mark sent')).pdf)).toContain('પટેલ');
+  expect(pdfText((await downloadBy(page, 'Mark sent')).pdf)).toMatch(/પટેલ.*Basin tap/);
+  await expect
+    .poll(async () => (await owner.get<{ items: Quotation[] }>('/quotations')).items)
+    .toMatchObject([{ status: 'sent' }]);
+});
+
+test('a photo queued on the device and one on the server are printed, and one that never loads gets a placeholder', async () => {
+  const owner = await signUpOwner(showroom.server.url);
+  const [onServer, stuck] = [await owner.upload(await plainJpeg('teal')), `${randomUUID()}.jpg`];
+  const draft = await storeDraft(owner, { lines: [onServer, stuck].map((photoPath) => ({ ...TILE_LINE, photoPath })) });
+  const page = await showroom.openAs(owner);
+  await page.route('**/media', (route) => route.fulfill({ status: 503, json: { code: 'away', message: 'Later' } }));
+  await page.route(`**/media/${stuck}*`, () => undefined);
+  await page.goto(`${showroom.server.url}/app/edit-product`);
+  await field(page, 'Name').fill('Queued Onyx');
+  await field(page, 'Price').fill('10');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose photo')]);
+  await chooser.setFiles({ name: 'onyx.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg('sienna', 800, 400) });
+  await page.getByRole('button', { name: /^Remove / }).waitFor();
+  await press(page, 'Save product');
+  await page.getByText('Product saved').waitFor();
+  await editQuotation(page, draft);
+  await addLine(page, 'Queued Onyx', '1');
+
+  const [{ pdf }] = await Promise.all([downloadBy(page, 'Mark sent'), page.getByText('Getting photos: 2 of 3').waitFor()]);
+  await page.getByText('1 photo is missing').waitFor();
+  expect(pdfImages(pdf).map((image) => image.pixelWidth / image.pixelHeight)).toEqual([1, 2]);
+  expect(pdfText(pdf).match(/No photo/g)).toHaveLength(1);
+});
+
+test('with no network the PDF says "Pending number", and its reference and QR hold once the number comes', async () => {
+  const owner = await signUpOwner(showroom.server.url);
+  await storeProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 });
+  await owner.post('/customers', { id: randomUUID(), name: 'श्री टाइल्स' });
+  const page = await showroom.openAs(owner, { ...PHONE, serviceWorkers: 'allow' });
+  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  await page.reload();
+  await page.context().setOffline(true);
+  await startQuotation(page);
+  await chooseCustomer(page, 'श्री टाइल्स');
+  await addLine(page, 'Carrara Gloss', '100');
+  const { name, pdf } = await downloadBy(page, 'Mark sent');
+
+  const reference = /Ref (\S+)/.exec(pdfText(pdf))![1]!;
+  expect(pdfText(pdf)).toMatch(/Pending number.*श्री टाइल्स/);
+  expect(name).toBe(`Quotation ${reference} श्री टाइल्स.pdf`);
+  await page.context().setOffline(false);
+  const found = async () => (await owner.get<{ items: Quotation[] }>(`/quotations?order=newest&q=${reference}`)).items;
+  await expect.poll(found).toMatchObject([{ number: 'QT-0001', status: 'sent' }]);
+  expect(await scanPdfPage(pdf)).toBe(`qt:q:${owner.shopId}:${(await found())[0]!.id}`);
+  await heading(page).getByText('QT-0001').waitFor();
+});
+
+test('when a colleague has sent other content meanwhile, both are kept and each leads to the other', async () => {
+  const owner = await signUpOwner(showroom.server.url);
+  const draft = await storeDraft(owner);
+  const page = await showroom.openAs(owner);
+  await openQuotation(page, draft);
+  await page.context().setOffline(true);
+  await owner.patch(`/quotations/${draft.id}`, { status: 'sent', discountPct: 10 });
+  // What makes a PDF is still served, as it is by the service worker.
+  await page.route(/_expo|assets/, async (route) =>
+    route.fulfill({ body: Buffer.from(await (await fetch(route.request().url())).arrayBuffer()) }),
+  );
+  const { pdf } = await downloadBy(page, 'Mark sent');
+  expect(pdfText(pdf)).toContain('Total ₹413.00');
+  await page.context().setOffline(false);
+
+  await press(page, 'Open QT-0002, ₹413.00');
+  await button(page, 'Open QT-0001, ₹371.70').waitFor();
+  expect(await scanPdfPage(pdf)).toContain(draft.id);
 });
 
 test('the preview shows the pages marked Draft, and changes nothing', async () => {
@@ -81,7 +155,7 @@ test('the preview shows the pages marked Draft, and changes nothing', async () =
   expect(previewed.length).toBeGreaterThan(1);
   for (const text of previewed) expect(text).toMatch(/^DRAFT.*QT-0001/s);
   expect(await stored(owner, draft)).toEqual(draft);
-  await button(page, 'Close').click();
+  await press(page, 'Close');
   expect(pdfText((await downloadBy(page, 'Mark sent')).pdf)).toContain(`Page 1 of ${previewed.length}`);
 });
 
@@ -101,7 +175,7 @@ test('a quotation in India is good through the last second of its day, and a dup
   expect(await page.getByRole('list', { name: 'History' }).innerText()).toContain(`Expired\n01 Apr ${year}, 12:00 am`);
   expect(await button(page, 'Accept').count()).toBe(0);
 
-  await button(page, 'Duplicate').click();
+  await press(page, 'Duplicate');
   const { pdf } = await downloadBy(page, 'Mark sent');
   const copyId = (await scanPdfPage(pdf))!.split(':')[3]!;
   expect(copyId).not.toBe(sent.id);
@@ -122,10 +196,10 @@ test('Reject asks first, and the history keeps who, when and why', async () => {
   const sent = await storeSent(owner);
   const page = await showroom.openAs(owner);
   await openQuotation(page, sent);
-  await button(page, 'Reject').click();
+  await press(page, 'Reject');
   await page.getByRole('textbox', { name: 'Reason' }).fill('Found it cheaper');
   expect((await stored(owner, sent)).status).toBe('sent');
-  await button(page, 'Mark rejected').click();
+  await press(page, 'Mark rejected');
   await expect
     .poll(() => page.getByRole('listitem').last().innerText())
     .toMatch(new RegExp(`Rejected by ${owner.email}\n.*m\nFound it cheaper`));

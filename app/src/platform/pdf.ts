@@ -1,11 +1,11 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { MakePdf, SharePdf } from './pdf.types';
-import { dialogsClosed, printToCache } from './print';
+import { dialogsClosed, printFolder, printToCache } from './print';
 
 export const makePdf: MakePdf = async (html, pageSize, fileName) => {
   // expo-print names its file with a UUID, and the share sheet shows that name to the customer.
-  const named = new File(Paths.cache, fileName);
+  const named = new File(printFolder(), fileName);
   await new File(await printToCache(html, pageSize)).move(named, { overwrite: true });
   return { uri: named.uri };
 };

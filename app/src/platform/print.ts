@@ -1,6 +1,7 @@
+import { Directory, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
-import type { PageSize, PrintHtml } from './print.types';
+import type { ForgetPrinted, PageSize, PrintHtml } from './print.types';
 
 /** iOS reports a closed print dialog as this error. */
 const DISMISSED = 'ERR_PRINT_INCOMPLETE';
@@ -31,4 +32,13 @@ export const printHtml: PrintHtml = async (html, pageSize) => {
   await printAsync({ uri }).catch((error: { code?: string }) => {
     if (error.code !== DISMISSED) throw error;
   });
+};
+
+/** Where expo-print writes its files. */
+export function printFolder(): Directory {
+  return new Directory(Paths.cache, 'Print');
+}
+
+export const forgetPrinted: ForgetPrinted = () => {
+  if (printFolder().exists) printFolder().delete();
 };

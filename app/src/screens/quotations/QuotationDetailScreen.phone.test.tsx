@@ -7,6 +7,9 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import type { ComponentProps } from 'react';
+import { Button } from '@/components/ui/Button';
+import { useSession } from '@/hooks/useSession';
 import { newId } from '@/services/newId';
 import { renderInShop, testWriter } from '@/testing/renderInShop';
 import { QuotationDetailScreen } from './QuotationDetailScreen';
@@ -19,8 +22,9 @@ const SLOW = { timeout: 20_000 };
 const customer = newCustomer({ id: newId(), name: 'M/s Asha Rao', phone: '98765 43210' }, testWriter);
 const TILE = { nameSnapshot: 'Carrara Gloss', unit: 'box', unitPrice: 50, coverageSqftPerBox: 15, areaSqft: 100 } as const;
 
-function fileOf(content: string): File {
-  const file = new File(Paths.cache, `${newId()}.tmp`);
+function fileOf(content: string, folder = 'Other'): File {
+  const file = new File(Paths.cache, folder, `${newId()}.tmp`);
+  file.create({ intermediates: true });
   file.write(content);
   return file;
 }
@@ -50,7 +54,9 @@ beforeEach(() => {
   const font = { downloaded: true, localUri: fileOf('font').uri, downloadAsync: async () => font };
   jest.spyOn(Asset, 'fromModule').mockReturnValue(font as never);
   // The file holds the HTML that it was rendered from.
-  jest.mocked(printToFileAsync).mockImplementation(async (options) => ({ uri: fileOf(options!.html!).uri, numberOfPages: 1 }));
+  jest
+    .mocked(printToFileAsync)
+    .mockImplementation(async (options) => ({ uri: fileOf(options!.html!, 'Print').uri, numberOfPages: 1 }));
   jest.mocked(shareAsync).mockResolvedValue();
 });
 
@@ -117,6 +123,25 @@ test('offline with no number it prints "Pending number", embeds queued photos, s
     expect(html).toContain(part);
   expect(resize).toHaveBeenCalledWith({ height: 320 });
   await screen.findByText('1 photo is missing, and has a placeholder');
+});
+
+test('signing out removes the shared PDFs from the phone', async () => {
+  function SignOutBeside(props: ComponentProps<typeof QuotationDetailScreen>) {
+    const { signOut } = useSession();
+    return (
+      <>
+        <QuotationDetailScreen {...props} />
+        <Button title="Sign out" onPress={signOut} />
+      </>
+    );
+  }
+  const quotation = sent();
+  await renderInShop(SignOutBeside, { params: { id: quotation.id }, rows: { quotations: [quotation] } });
+  await press('Share again');
+  const file = await sharedFile();
+  expect(file.exists).toBe(true);
+  await press('Sign out');
+  await waitFor(() => expect(file.exists).toBe(false), SLOW);
 });
 
 test('an incomplete draft is refused before anything is rendered', async () => {
