@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { BUILT_IN_SERVER_URL } from '@/config/server';
 import { deviceNetwork } from '@/platform/network';
+import { forgetPrinted } from '@/platform/print';
 import { shopApi, type ShopApi } from '@/services/api/shopApi';
 import { problemOf } from '@/services/problemOf';
 import { DeviceStore } from '@/services/sync/DeviceStore';
@@ -139,6 +140,7 @@ export class SessionKeeper {
     this.open = undefined;
     open?.stopSyncing?.();
     await open?.store.close(erase);
+    if (erase !== 'nothing') forgetPrinted();
   }
 
   private readonly report = (error: unknown): void => this.publish({ openProblem: problemOf(error).message });
