@@ -9,7 +9,7 @@ const DOCUMENT = `${RECORD}, status text not null, valid_until text, customer_id
  * One entry for each version of the stored format, in SQL that both databases take. A released entry never changes.
  * `doc` comes last in its table, so that SQLite reaches the other columns without reading it.
  */
-const MIGRATIONS: readonly (readonly string[])[] = [
+export const MIGRATIONS: readonly (readonly string[])[] = [
   [
     `create table shops (${RECORD}, clock bigint not null, epoch text not null, time_zone text not null,
        tallies text not null, doc text not null)`,

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { afterAll, expect, test } from 'vitest';
+import { startPostgres } from '../../scripts/postgres';
+import { buildCommand } from '../support/command';
+import { newDatabase } from '../support/eitherDatabase';
+import { addSalesperson, apiClient, signUpOwner } from '../support/server';
+import { listenAs, postCustomer, postOneOfEach, readAll, readWholeShop } from '../support/shopSamples';
+
+const [command, postgres] = await Promise.all([buildCommand(), startPostgres()]);
+afterAll(() => command.remove().finally(postgres.stop));
+const soon = (read) => expect.poll(read, { timeout: 20_000 });
+
+// Both start at once on an empty database.
+const env = { DATABASE_URL: postgres.url, DATA_DIR: command.scratch() };
+const [first, second] = await Promise.all([command.serve(env), command.serve(env)]);
+
+test('two processes give unique numbers, apply a retry once, and let no reader miss a row', async () => {
+  const { token } = await signUpOwner(first.url);
+  const clients = [first, second].map(({ url }) => apiClient(url, token));
+  const ids = Array.from({ length: 40 }, () => randomUUID());
+  let writing = true;
+  const writes = Promise.all(ids.flatMap((id) => clients.map((client) => client.post('/quotations', { id })))).finally(
+    () => (writing = false),
+  );
+  const seen = [];
+  while (writing) seen.push(...(await readAll(clients[0], 'quotations', seen.at(-1)?.updatedAt)));
+  await writes;
+  seen.push(...(await readAll(clients[1], 'quotations', seen.at(-1)?.updatedAt)));
+  expect(seen.map(({ number }) => Number(number.slice(3)))).toEqual(ids.map((_, index) => index + 1));
+});
+
+test("each process delivers the other's changes, and ends a removed member's socket there", async () => {
+  const owner = await signUpOwner(first.url);
+  const sales = await addSalesperson(second.url, owner);
+  const [here, there] = [await listenAs(first.url, owner.token), await listenAs(second.url, sales.token)];
+  const made = [await postCustomer(owner), await postCustomer(sales)].map(({ id }) => id).sort();
+  for (const { heard } of [here, there]) {
+    await soon(() => heard.flatMap(({ resource, id }) => (resource === 'customers' ? [id] : [])).sort()).toEqual(made);
+  }
+  await owner.patch(`/members/${sales.uid}`, { status: 'removed' });
+  await soon(() => there.socket.connected).toBe(false);
+});
+
+test('an absent database is a 503, and both processes carry on when it is back', async () => {
+  const owner = await signUpOwner(first.url);
+  const { socket, heard } = await listenAs(second.url, owner.token);
+  const reconnected = new Promise((resolve) => socket.once('connect', resolve));
+  await postgres.interrupt(async () => {
+    for (const answer of [await owner.call('GET', '/health'), await owner.call('POST', '/quotations', { id: randomUUID() })]) {
+      expect(answer).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+    }
+    const refused = await command.run([], env);
+    expect(refused).toEqual({
+      code: 1,
+      output: expect.stringMatching(/^Cannot use the database at DATABASE_URL: .*ECONNREFUSED/),
+    });
+    expect(refused.output).not.toContain(new URL(postgres.url).password);
+  });
+  await reconnected;
+  const { id } = await postCustomer(owner);
+  await soon(() => heard).toContainEqual({ resource: 'customers', id });
+});
+
+test('its backup restores into PostgreSQL and into SQLite', async () => {
+  const owner = await signUpOwner(first.url);
+  await postOneOfEach(owner);
+  const backup = join(command.scratch(), 'backup');
+  expect((await command.run(['backup', backup], env)).code).toBe(0);
+  for (const DATABASE_URL of [await newDatabase(postgres.url), undefined]) {
+    const place = { DATABASE_URL, DATA_DIR: command.scratch() };
+    expect((await command.run(['restore', backup], place)).code).toBe(0);
+    const restored = await command.serve(place);
+    expect(await readWholeShop(apiClient(restored.url, owner.token))).toEqual(await readWholeShop(owner));
+    expect((await restored.stop()).code).toBe(0);
+  }
+});
