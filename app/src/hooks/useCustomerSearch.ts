@@ -1,20 +1,13 @@
 import type { Customer } from '@quotation/domain/records/customer';
-import { customerSearchText, matchesAll, queryWords } from '@quotation/domain/search';
+import { customerSearchText } from '@quotation/domain/search';
 import { useMemo } from 'react';
+import { rowSearch } from '@/services/rowSearch';
 import { useRows } from './useRows';
+
+const search = rowSearch<Customer>(customerSearchText);
 
 /** By name or phone, in order of name. A blank query gives everyone. */
 export function useCustomerSearch(query: string): readonly Customer[] {
   const customers = useRows('customers');
-  const index = useMemo(
-    () =>
-      customers
-        .map((customer) => ({ customer, text: customerSearchText(customer) }))
-        .sort((a, b) => Number(a.text > b.text) - Number(a.text < b.text)),
-    [customers],
-  );
-  return useMemo(() => {
-    const words = queryWords(query);
-    return index.filter(({ text }) => matchesAll(text, words)).map(({ customer }) => customer);
-  }, [index, query]);
+  return useMemo(() => search(customers, query), [customers, query]);
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useSession } from './useSession';
+
+const FIRST_SCREENS = { signedOut: 'SignIn', noShop: 'CreateShop', starting: 'Tabs', inShop: 'Tabs' } as const;
 
 /** Opens Sign in, Create shop or Home, whichever the session has, with nothing behind it. */
 export function useGoToStart(): () => void {
   const navigation = useNavigation();
-  return useCallback(() => {
-    const [name] = navigation.getState()?.routeNames ?? [];
-    if (name) navigation.reset({ index: 0, routes: [{ name }] });
-  }, [navigation]);
+  const name = FIRST_SCREENS[useSession().phase];
+  return useCallback(() => navigation.reset({ index: 0, routes: [{ name }] }), [navigation, name]);
 }

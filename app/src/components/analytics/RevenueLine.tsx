@@ -21,6 +21,9 @@ export function RevenueLine({ values, axis, width, height }: RevenueLineProps): 
     <LineChart
       areaChart
       disableScroll
+      // It runs its entry animations' timers even when it shows none.
+      animationDuration={0}
+      animateTogether
       data={values.map((value) => ({ value, hideDataPoint: value === 0 || values.length > MOST_DOTS }))}
       width={plot - EDGE}
       height={height}

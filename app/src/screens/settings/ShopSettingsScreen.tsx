@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { NotAllowed } from '@/components/settings/NotAllowed';
 import { ShopBasics } from '@/components/settings/ShopBasics';
 import { WriteMark } from '@/components/sync/WriteMark';
@@ -28,12 +29,15 @@ function ShopFormPage(): ReactElement {
     showToast('Shop settings saved');
     goBack();
   });
-  useLeaveGuard(form);
-  const line = { autoCorrect: false, onSubmitEditing: form.save };
+  const [logoBusy, setLogoBusy] = useState(false);
+  useLeaveGuard({ dirty: form.dirty || logoBusy, busy: form.busy });
+  const save = (): void => (logoBusy ? undefined : form.save());
+  const { logoPath } = form.values;
+  const line = { autoCorrect: false, onSubmitEditing: save };
   const footer = (
     <>
       <Notice message={form.failure} />
-      <Button title="Save" busy={form.busy} onPress={form.save} />
+      <Button title="Save" busy={form.busy} disabled={logoBusy} onPress={save} />
     </>
   );
   return (
@@ -41,11 +45,18 @@ function ShopFormPage(): ReactElement {
       <WriteMark resource="shops" id={shop.id} />
       <SectionHeading title="Shop" />
       <Card>
-        <ShopBasics form={form} nextQuoteNo={shop.nextQuoteNo} currencyFixed={hasProducts} onSubmit={form.save} />
+        <ShopBasics form={form} nextQuoteNo={shop.nextQuoteNo} currencyFixed={hasProducts} onSubmit={save} />
         <TextField label="Time zone" hint="Decides when a day ends" autoCapitalize="none" {...line} {...form.text('timeZone')} />
       </Card>
       <SectionHeading title="Letterhead" />
       <Card>
+        <PhotoStrip
+          label="Logo"
+          max={1}
+          paths={logoPath ? [logoPath] : []}
+          onChange={([path]) => form.set('logoPath', path ?? null)}
+          onBusy={setLogoBusy}
+        />
         <TextField multiline label="Address" {...form.text('address')} />
         <TextField label="Phone" inputMode="tel" {...line} {...form.text('phone')} />
         <TextField label="Tax id" autoCapitalize="characters" {...line} {...form.text('taxId')} />
