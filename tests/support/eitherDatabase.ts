@@ -15,8 +15,8 @@ export async function newDatabase(serverUrl: string): Promise<string> {
 
 /** Undefined, which means SQLite, unless the tests were given a PostgreSQL in TEST_DATABASE_URL. */
 export async function testDatabaseUrl(): Promise<string | undefined> {
-  const { TEST_DATABASE_URL } = process.env;
-  return TEST_DATABASE_URL ? newDatabase(TEST_DATABASE_URL) : undefined;
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  return serverUrl ? newDatabase(serverUrl) : undefined;
 }
 
 export interface ClockedServer extends RunningServer {
