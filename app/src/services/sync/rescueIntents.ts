@@ -14,10 +14,15 @@ const STAGES_TO: Record<OrderStage, readonly OrderStage[]> = {
   cancelled: ['cancelled'],
 };
 
+/** The server moves these by itself, so they must not count as a difference. */
+export function withoutCounters(record: object): Fields {
+  const { updatedAt, nextQuoteNo, nextOrderNo, ...rest } = record as Fields;
+  return rest;
+}
+
 function plainRescue(resource: Resource, mine: AnyRecord, theirs: AnyRecord | undefined, fields: object = mine): Intent[] {
   const { id, createdAt } = mine;
-  // The server ignores fields that only it may set, but they must not count as a difference.
-  const { updatedAt, nextQuoteNo, nextOrderNo, ...own } = fields as Fields;
+  const own = withoutCounters(fields);
   if (!theirs) return [{ resource, id, kind: 'create', body: { ...own, id, createdAt }, effect: { ...mine } }];
   const body = mine.updatedAt > theirs.updatedAt ? differences(theirs, own) : {};
   return Object.keys(body).length > 0 ? [{ resource, id, kind: 'update', body, effect: body }] : [];

@@ -1,13 +1,15 @@
 import type { Records, Resource } from '@quotation/domain/api';
 import { may } from '@quotation/domain/permissions';
+import { sameContent, type Quotation } from '@quotation/domain/records/quotation';
 import { unlessAbsent } from '@/services/api/ApiError';
 import type { RecordsApi } from '@/services/api/records';
 import { ServerRestored, type Cursor, type PageReader } from './cursor';
 import type { Change, Step } from './Ledger';
+import { extendedLineage } from './lineage';
 import type { Intent } from './queuedWrite';
 import { belongsTo, noticeAbout, type Replica } from './replica';
-import { RESCUES } from './rescueIntents';
-import { isLined, RESOURCES, type AnyRecord, type Fields } from './resources';
+import { RESCUES, withoutCounters } from './rescueIntents';
+import { isLined, RESOURCES, sameValue, type AnyRecord, type Fields } from './resources';
 
 interface Restored {
   resource: Resource;
@@ -61,6 +63,29 @@ async function rescuesOf<R extends Resource>(
   return intents.map((intent) => ({ ...intent, rescueFor: cursor.epoch }));
 }
 
+/** A draft that a colleague gave back unchanged has a new stamp. That must not make this device's edits of it stale. */
+async function carriedLineages({ cache, lineages }: Replica, { resource, records }: Restored): Promise<Change[]> {
+  const changes: Change[] = [];
+  for (const { id, status, updatedAt } of resource === 'quotations' ? cache.rows(resource).values() : []) {
+    const theirs = records.get(id) as Quotation | undefined;
+    if (status !== 'draft' || !theirs || theirs.updatedAt === updatedAt) continue;
+    const [mine, lineage] = [await cache.whole('quotations', id), lineages.get(id)];
+    if (mine && sameContent(mine, theirs))
+      changes.push(lineages.put(id, extendedLineage(lineage, updatedAt, theirs.updatedAt, lineage?.key ?? '')));
+  }
+  return changes;
+}
+
+/** Each number taken stamps the shop, so after one the device cannot tell whether its settings or the server's are the later. */
+function settingsNotice(replica: Replica, { records }: Restored): Change[] {
+  const id = replica.owner.shopId;
+  const [mine, theirs] = [replica.cache.rows('shops').get(id), records.get(id)];
+  if (!mine || !theirs || mine.updatedAt > theirs.updatedAt || sameValue(withoutCounters(mine), withoutCounters(theirs)))
+    return [];
+  const message = "The server was restored from a backup, and the shop's settings changed. Check them";
+  return [noticeAbout(replica, { resource: 'shops', id }, message)];
+}
+
 function replacement(replica: Replica, { resource, records }: Restored): Step[] {
   const held = replica.cache.rows(resource);
   const changed = [...records.values()].filter((record) => record.updatedAt !== held.get(record.id)?.updatedAt);
@@ -69,8 +94,11 @@ function replacement(replica: Replica, { resource, records }: Restored): Step[] 
   return [renumbered, ...replica.cache.change(resource, changed, lost)];
 }
 
-function photosIn({ effect }: Intent): string[] {
-  return [effect.photoPaths ?? [], effect.logoPath ?? []].flat() as string[];
+/** A colleague may have given a product back without its photos, so every row that differs offers those that it cites. */
+function photosToOffer({ cache }: Replica, { resource, records }: Restored): string[] {
+  return [...cache.rows(resource).values()]
+    .filter((row) => row.updatedAt !== records.get(row.id)?.updatedAt)
+    .flatMap((row) => ('photoPaths' in row ? row.photoPaths : ('logoPath' in row && row.logoPath) || []));
 }
 
 /**
@@ -93,8 +121,10 @@ export async function recoverFromRestore(replica: Replica, api: RecordsApi, page
     const until = waiting.find((write) => write.rescueFor !== epoch)?.order ?? 0;
     const after = waiting.filter((write) => write.order < until).pop()?.order ?? until - 1;
     await ledger.commit([
-      rescues.flatMap(photosIn).map((path) => uploads.put(path, {})),
+      all.flatMap((restored) => (restored.resource === 'shops' && editsShop ? settingsNotice(replica, restored) : [])),
+      all.flatMap((restored) => photosToOffer(replica, restored)).map((path) => uploads.put(path, {})),
       ...rescues.map((intent, index) => [queue.add(intent, after + ((until - after) * (index + 1)) / (rescues.length + 1))]),
+      ...(await Promise.all(all.map((restored) => carriedLineages(replica, restored)))),
       ...all.flatMap((restored) => replacement(replica, restored)),
       all.map(({ resource, cursor }) => cursors.put(resource, cursor)),
     ]);

@@ -82,7 +82,7 @@ export interface UnsentRecord {
 export interface SyncNotice {
   id: string;
   message: string;
-  about: { resource: LinedResource; id: string };
+  about: { resource: Resource; id: string };
 }
 
 export interface SyncStatus {
