@@ -53,7 +53,12 @@ test('the owner copies an invite link, its opener lands in the shop, and removal
   await owner.keyboard.press('Enter');
   await button(owner, 'Copy link').click();
   await seeText(owner, 'Link copied');
-  const link = await owner.evaluate<string>('navigator.clipboard.readText()');
+  const copied = await owner.evaluate<string>('navigator.clipboard.readText()');
+  await seeText(owner, copied);
+  await button(owner, 'Close').click();
+  await button(owner, 'New link for kiran@example.com').click();
+  const link = await owner.getByText(/#token=/).innerText();
+  expect(link).not.toBe(copied);
   await button(owner, 'Close').click();
   const row = owner.getByRole('group', { name: 'kiran@example.com' });
   await seeText(row, 'Invited, not joined yet');

@@ -130,7 +130,7 @@ test('Analytics says that it needs the server, and then draws the chart and its 
   };
   jest.spyOn((store as DeviceStore).api.analytics, 'read').mockResolvedValue(figures);
   await press('Try again');
-  await screen.findByText('33.3%');
+  await screen.findByText('33.33%');
   fireEvent(screen.getByLabelText(/best day was 02 Jan 2027/), 'layout', { nativeEvent: { layout: { width: 340 } } });
   await screen.findByText('1.5L');
   await press('Show the figures');

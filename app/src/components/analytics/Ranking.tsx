@@ -24,8 +24,8 @@ export function Ranking({ title, entries, currency }: RankingProps): ReactElemen
         <VStack role="list" aria-label={title}>
           {entries.map(({ name, value }, place) => (
             <VStack key={place} role="listitem" gap={space.xs}>
-              <HStack align="flex-start" gap={space.md}>
-                <Txt grow numberOfLines={2}>{`${place + 1}. ${name}`}</Txt>
+              <HStack wrap justify="flex-end" style={styles.words}>
+                <Txt style={styles.name}>{`${place + 1}. ${name}`}</Txt>
                 <Txt variant="amount">{showMoney(value, currency)}</Txt>
               </HStack>
               <View style={styles.track}>
@@ -40,6 +40,8 @@ export function Ranking({ title, entries, currency }: RankingProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  words: { rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   track: { borderRadius: radii.round, backgroundColor: palette.track },
   bar: { height: 5, minWidth: 5, borderRadius: radii.round, backgroundColor: palette.accent },
 });

@@ -16,7 +16,7 @@ export function SalesFigures({ figures }: { figures: Analytics }): ReactElement 
   const { currency } = useShop();
   const { quotationCount, quotationValue, conversionPct, revenueByDay } = figures;
   const revenue = sumMoney(revenueByDay.map((day) => day.revenue));
-  const conversion = conversionPct === null ? '–' : `${showNumber(Math.round(conversionPct * 10) / 10)}%`;
+  const conversion = conversionPct === null ? '–' : `${showNumber(conversionPct)}%`;
   return (
     <>
       <HeroCard

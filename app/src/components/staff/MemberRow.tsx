@@ -1,6 +1,6 @@
 import type { Member } from '@quotation/domain/records/member';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { HStack, VStack } from '@/components/ui/Stacks';
@@ -26,6 +26,7 @@ export function MemberRow({ member, onNewLink, onRemove }: MemberRowProps): Reac
       : 'They are signed out at once. The shop keeps their quotations.';
     if (await askToConfirm({ title: `Remove ${email}?`, message, confirm: 'Remove', danger: true })) await run(onRemove);
   }
+  const removal = { label: `Remove ${email}`, disabled: busy, onPress: () => void remove() };
   return (
     <Card>
       <HStack gap={space.sm} role="group" aria-label={email}>
@@ -34,19 +35,23 @@ export function MemberRow({ member, onNewLink, onRemove }: MemberRowProps): Reac
           <Txt>{email}</Txt>
           <Txt variant="meta">{invited ? 'Invited, not joined yet' : ROLE_TITLES[role]}</Txt>
         </VStack>
-        {invited && (
-          <IconButton
+        {role !== 'owner' && !invited && <IconButton icon="trash-outline" tone="red" {...removal} />}
+      </HStack>
+      {invited && (
+        <HStack align="stretch">
+          <Button
+            grow
+            compact
+            kind="tint"
             icon="link-outline"
-            label={`New invite link for ${email}`}
-            tone="accent"
+            title="New link"
+            label={`New link for ${email}`}
             disabled={busy}
             onPress={() => void run(onNewLink)}
           />
-        )}
-        {role !== 'owner' && (
-          <IconButton icon="trash-outline" label={`Remove ${email}`} tone="red" disabled={busy} onPress={() => void remove()} />
-        )}
-      </HStack>
+          <Button grow compact kind="dangerOutline" title="Remove" {...removal} />
+        </HStack>
+      )}
     </Card>
   );
 }

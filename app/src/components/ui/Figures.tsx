@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { palette, radii, space, type Tone } from '@/constants/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { palette, radii, space, typeScale, type Tone } from '@/constants/theme';
 import { Card } from './Card';
 import { IconTile, type IconName } from './Icon';
 import { HStack, VStack } from './Stacks';
 import { Txt } from './Txt';
 
-/** More characters than this do not fit a small phone at the hero size. */
-const LONG_FIGURE = 12;
+/** The width of a figure's average character as a share of its font size, and the padding of the page and the card. */
+const CHARACTER_WIDTH = 0.62;
+const MARGINS = 64;
 
 export function HeroCard({ label, figure, note }: { label: string; figure: string; note?: string }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = Math.min(typeScale.hero.fontSize, (width - MARGINS) / (figure.length * CHARACTER_WIDTH * fontScale));
   return (
     <View style={styles.hero}>
       <View style={[styles.ring, styles.outerRing]} />
       <View style={[styles.ring, styles.innerRing]} />
       <Txt color={palette.onAccentMuted}>{label}</Txt>
-      <Txt variant={figure.length > LONG_FIGURE ? 'display' : 'hero'} color={palette.onAccent}>
+      <Txt variant="hero" color={palette.onAccent} style={{ fontSize }}>
         {figure}
       </Txt>
       {note !== undefined && <Txt color={palette.onAccentMuted}>{note}</Txt>}

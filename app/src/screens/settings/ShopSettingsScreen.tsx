@@ -41,8 +41,9 @@ function ShopFormPage(): ReactElement {
     </>
   );
   return (
-    <Page title={TITLE} subtitle="Sent quotations stay as they were" footer={footer}>
+    <Page title={TITLE} footer={footer}>
       <WriteMark resource="shops" id={shop.id} />
+      <Notice tone="accent" message="Quotations that are already sent stay as they were." />
       <SectionHeading title="Shop" />
       <Card>
         <ShopBasics form={form} nextQuoteNo={shop.nextQuoteNo} currencyFixed={hasProducts} onSubmit={save} />
