@@ -1,6 +1,6 @@
 import type { Product } from '@quotation/domain/records/product';
 import { randomUUID } from 'node:crypto';
-import type { Locator, Page } from 'playwright-core';
+import type { Dialog, Locator, Page } from 'playwright-core';
 import house from '../cases/house.json';
 import type { TestMember } from './server';
 
@@ -44,7 +44,7 @@ export async function editQuotation(page: Page, { id }: { id: string }): Promise
 
 /** A page with a write under way asks before it goes, and a person takes a moment to answer. */
 export async function reloadEditor(page: Page): Promise<void> {
-  const answer = (dialog): void => void setTimeout(() => dialog.accept(), 500);
+  const answer = (dialog: Dialog): void => void setTimeout(() => dialog.accept(), 500);
   page.on('dialog', answer);
   await page.reload();
   page.off('dialog', answer);

@@ -1,5 +1,5 @@
 import { useDeferredValue, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -68,13 +68,18 @@ export function LineList(): ReactElement {
           Pick a product or scan its tag, then type the area. The boxes and the total follow.
         </Txt>
       )}
-      {outline.map(({ room, ids }) => (
-        <VStack key={room ?? ''} gap={6} {...(hasRooms && { role: 'region', 'aria-label': roomTitle(room) })}>
-          {hasRooms && <RoomHeading room={room} onAdd={findProducts} />}
-          {ids.map((id) => drawn.has(id) && <LineRow key={id} id={id} />)}
-        </VStack>
-      ))}
+      <View style={styles.flow}>
+        {outline.map(({ room, ids }) => (
+          <View key={room ?? ''} style={styles.flow} {...(hasRooms && { role: 'region', 'aria-label': roomTitle(room) })}>
+            {hasRooms && <RoomHeading room={room} onAdd={findProducts} />}
+            {ids.map((id) => drawn.has(id) && <LineRow key={id} id={id} />)}
+          </View>
+        ))}
+      </View>
       <AddButtons findProducts={findProducts} />
     </VStack>
   );
 }
+
+// In nested flex columns a browser lays every line out again on each keystroke. In block flow it does only the one that changed.
+const styles = StyleSheet.create({ flow: Platform.OS === 'web' ? { display: 'block' as 'flex' } : {} });

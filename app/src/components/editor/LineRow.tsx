@@ -40,7 +40,13 @@ export const LineRow = memo(function LineRow({ id }: { id: string }): ReactEleme
 });
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: palette.card, borderColor: palette.hairline, borderWidth: 1, borderRadius: radii.card },
+  card: {
+    marginBottom: 6,
+    backgroundColor: palette.card,
+    borderColor: palette.hairline,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
   faulty: { borderColor: palette.danger },
   open: { borderColor: palette.accent },
   summary: { padding: 10, borderRadius: radii.card },

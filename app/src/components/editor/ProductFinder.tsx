@@ -15,7 +15,6 @@ const ROW_HEIGHT = 78;
 
 /** Something else that the searched words can become. */
 interface Shortcut {
-  id: string;
   icon: IconName;
   title: string;
   act: () => void;
@@ -35,10 +34,8 @@ export function ProductFinder({ name, onFocus }: { name: 'catalogue' | 'picker';
     const enterRoom = (): void => void editor.apply({ type: 'enterRoom', room: words });
     return [
       ...products,
-      { id: 'custom', icon: 'construct-outline', title: `Add “${words}” as a custom line`, act: addCustom },
-      ...(name === 'catalogue'
-        ? [{ id: 'room', icon: 'home-outline', title: `Start the room “${words}”`, act: enterRoom } as const]
-        : []),
+      { icon: 'construct-outline', title: `Add “${words}” as a custom line`, act: addCustom },
+      ...(name === 'catalogue' ? [{ icon: 'home-outline', title: `Start the room “${words}”`, act: enterRoom } as const] : []),
     ];
   }, [editor, name, products, words]);
 

@@ -27,7 +27,7 @@ const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 const LARGEST_TEXT = 1.6;
 
 /** A search field over its results. The arrow keys move through them, and Enter chooses one. */
-export function SearchedList<T extends { id: string }>(props: SearchedListProps<T>): ReactElement {
+export function SearchedList<T>(props: SearchedListProps<T>): ReactElement {
   const { items, rowHeight, query, onQuery, render, onChoose, empty, children, ...field } = props;
   const wide = useIsWide();
   const height = rowHeight * Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGEST_TEXT);
@@ -73,7 +73,8 @@ export function SearchedList<T extends { id: string }>(props: SearchedListProps<
           ref={list}
           data={items}
           extraData={marked}
-          keyExtractor={(item) => item.id}
+          // Keyed by place, a new search refills the rows rather than making them anew.
+          keyExtractor={(_item, index) => String(index)}
           renderItem={({ item, index }) => (
             <View style={{ height }}>{render(item, { marked: index === marked, onPress: () => onChoose(item) })}</View>
           )}

@@ -7,7 +7,7 @@ import { customLine, productLine, withCataloguePrice, withProduct } from '@/serv
 import type { TypedLine, TypedMeasurements, WorkingCopy } from '@/services/editor/workingCopy';
 import { changedLine, measuredLine, type LineChanges } from './lineEdits';
 
-export type CopyChanges = Partial<
+type CopyChanges = Partial<
   Pick<WorkingCopy, 'customerId' | 'discountKind' | 'discount' | 'roundTotal' | 'notes' | 'validUntil' | 'oldPrices'>
 >;
 

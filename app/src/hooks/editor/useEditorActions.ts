@@ -14,7 +14,7 @@ import { useShopStore } from '../useShopStore';
 import { useToday } from '../useToday';
 import { useEditor } from './useEditor';
 
-export interface EditorActions {
+interface EditorActions {
   saveDraft: () => void;
   send: () => void;
   preview: () => void;

@@ -22,6 +22,7 @@ jest.mock('@/components/ui/Txt', () => {
 });
 
 const tile = newProduct({ id: newId(), name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 }, testWriter);
+const tap = newProduct({ id: newId(), name: 'Basin tap', price: 900 }, testWriter);
 const customer = newCustomer({ id: newId(), name: 'Asha Rao' }, testWriter);
 const settled = (event: () => void) => act(async () => event());
 const press = (name: string | RegExp) =>
@@ -29,7 +30,7 @@ const press = (name: string | RegExp) =>
 const type = (label: string, text: string) =>
   screen.findByLabelText(label).then((input) => settled(() => fireEvent.changeText(input, text)));
 const openBlank = () =>
-  renderInShop(EditorScreen, { params: { id: newId() }, rows: { products: [tile], customers: [customer] } });
+  renderInShop(EditorScreen, { params: { id: newId() }, rows: { products: [tile, tap], customers: [customer] } });
 
 test('a tile is picked, priced from its area and saved as a draft with no network', async () => {
   const { store, went } = await openBlank();
@@ -67,14 +68,51 @@ test("the phone's back button closes one sheet at a time, and loses nothing", as
   screen.getByText('90 sq ft → 6 boxes, 90 sq ft');
 });
 
-test('a scan is felt, and so is a refused one', async () => {
+test('one scan after another adds its line with no tap and is felt, and so is a refused one', async () => {
   await openBlank();
   await press('Scan tags');
   await settled(() => mockCamera.scan!(tagPayload(testWriter.shop.id, { kind: 'product', id: tile.id })));
   await screen.findByLabelText('Area (sq ft)');
+  await settled(() => mockCamera.scan!(tagPayload(testWriter.shop.id, { kind: 'product', id: tap.id })));
+  await screen.findByLabelText('Quantity');
   await settled(() => mockCamera.scan!(tagPayload(newId(), { kind: 'product', id: tile.id })));
   await screen.findByText('Not a tag from this shop');
-  expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([['success'], ['error']]);
+  expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([['success'], ['success'], ['error']]);
+});
+
+test("a refused save opens the sheet that holds the field, with the store's own message", async () => {
+  const { store } = await openBlank();
+  await press('Add products');
+  await press(/Basin tap/);
+  await press('More for this line');
+  await type('Note on this line', 'x'.repeat(4001));
+  await press('Done');
+  await press('Done');
+  await press('Save draft');
+  expect((await screen.findByLabelText('Note on this line')).props['aria-invalid']).toBe(true);
+  screen.getByRole('alert', { name: 'Note can have at most 4,000 characters' });
+  expect(store.rows('quotations')).toEqual([]);
+});
+
+test('Duplicate leaves the original as it was', async () => {
+  const { store } = await openBlank();
+  await type('Notes', 'Glossy');
+  await press('Duplicate or discard');
+  await press(/Try another choice/);
+  await screen.findByText('You are now in the duplicate');
+  await type('Notes', 'Matt');
+  const notes = (await store.notes.entries('editor/copy/')).map(([, text]) => JSON.parse(text).copy.notes);
+  expect(notes.sort()).toEqual(['Glossy', 'Matt']);
+});
+
+test("closing a new customer's half-filled form asks first", async () => {
+  await openBlank();
+  await press('Choose a customer');
+  await press(/Add a new customer/);
+  await type('Name', 'Meera');
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Name').props.value).toBe('Meera');
 });
 
 test('a failed write to the device is shown until it succeeds', async () => {

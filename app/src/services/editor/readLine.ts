@@ -9,7 +9,7 @@ import { readNumber } from '@quotation/domain/typedNumber';
 import { isMeasured, readParts } from './readParts';
 import type { LineField, TypedLine } from './workingCopy';
 
-export type LineMessages = Partial<Record<LineField, string>>;
+type LineMessages = Partial<Record<LineField, string>>;
 
 export interface PricedLine {
   input: LineInput & Quantity;
@@ -20,7 +20,7 @@ export interface PricedLine {
   boxesToLoad: number;
 }
 
-export interface LineReading {
+interface LineReading {
   /** Fields whose text cannot be used. */
   wrong: LineMessages;
   /** Fields that are needed and still blank. */

@@ -2,13 +2,13 @@ import { measuredArea, readLength, type LengthUnit, type MeasuredPart, type Meas
 import { readNumber } from '@quotation/domain/typedNumber';
 import type { TypedMeasurements, TypedPart } from './workingCopy';
 
-export interface PartReading {
+interface PartReading {
   errors: Partial<Record<'length' | 'width' | 'count', string>>;
   /** Null until it is whole and right. */
   part: MeasuredPart | null;
 }
 
-export function isBlankPart({ length, width }: TypedPart): boolean {
+function isBlankPart({ length, width }: TypedPart): boolean {
   return length.trim() === '' && width.trim() === '';
 }
 
