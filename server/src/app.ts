@@ -6,6 +6,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { EventEmitter } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import { constants } from 'node:zlib';
+import { sharedCommits } from './db/sharedCommits';
 import type { Storage } from './db/storage';
 import { guardRoutes } from './plugins/access';
 import { readInput } from './plugins/input';
@@ -62,6 +63,7 @@ function backendFor(app: FastifyInstance, storage: Storage, options: AppOptions)
     passwords: passwordsAt(options.passwordCost),
     throttles: newThrottles(options.callsPerMinute ?? USUAL_CALLS_PER_MINUTE),
     turns: new AsyncLock({ maxPending: Infinity }),
+    commit: sharedCommits(storage.db),
     announcements: new EventEmitter(),
     inBackground(what, work) {
       const done: Promise<void> = setImmediate()

@@ -1,6 +1,7 @@
 import type { ShopChange } from '@quotation/domain/api';
 import type AsyncLock from 'async-lock';
 import type { EventEmitter } from 'node:events';
+import type { Committer } from '../db/sharedCommits';
 import type { Storage } from '../db/storage';
 import type { Mailer } from './mail';
 import type { Passwords } from './secrets';
@@ -23,6 +24,7 @@ export interface Backend extends Storage {
   throttles: Throttles;
   /** Lets work under one key take turns, within this process. */
   turns: AsyncLock;
+  commit: Committer;
   announcements: Announcements;
   /** Runs work that no reply waits for. A failure is logged, and closing the app waits for it. */
   inBackground(what: string, work: () => Promise<void>): void;

@@ -105,22 +105,20 @@ export class ShopWrite implements Writer {
   }
 }
 
+/** `work` may be run twice, so it must have no effect outside the transaction. */
 export async function writeInShop<T>(
   backend: Backend,
   { shopId, uid }: { shopId: string; uid: string },
   work: (write: ShopWrite) => Promise<T>,
 ): Promise<T> {
-  // Waiting here and not on the row's lock keeps one busy shop from holding every connection.
-  const { write, result } = await backend.turns.acquire(`shop ${shopId}`, () =>
-    backend.db.transaction().execute(async (tx) => {
-      const locked = await lockShop(tx, shopId);
-      if (!locked) throw notSignedIn();
-      const write = new ShopWrite(tx, uid, backend.now(), locked);
-      const result = await work(write);
-      await write.finish();
-      return { write, result };
-    }),
-  );
+  const { write, result } = await backend.commit(shopId, async (tx) => {
+    const locked = await lockShop(tx, shopId);
+    if (!locked) throw notSignedIn();
+    const write = new ShopWrite(tx, uid, backend.now(), locked);
+    const result = await work(write);
+    await write.finish();
+    return { write, result };
+  });
   backend.announcements.emit('signedOut', write.endedSessions);
   for (const change of write.changes) backend.announcements.emit('changed', shopId, change);
   return result;
