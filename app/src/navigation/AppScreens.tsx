@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { FirstSync } from '@/components/sync/FirstSync';
@@ -8,6 +8,7 @@ import type { StackRoutes } from '@/constants/routes';
 import { palette } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSession } from '@/hooks/useSession';
+import { fetchLaterScreens } from './fetchedLater';
 import { linksFor } from './links';
 import { ScreenStack } from './ScreenStack';
 import { SideRail } from './SideRail';
@@ -15,6 +16,7 @@ import { SideRail } from './SideRail';
 // On the web this takes the tabs that are not showing out of the keyboard's reach.
 enableScreens();
 
+const AFTER_FIRST_DRAW_MS = 100;
 const THEME: Theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: palette.accent, background: palette.page } };
 
 /** `PurchaseOrders` becomes `Purchase orders`. */
@@ -29,8 +31,15 @@ export function AppScreens(): ReactElement {
   const navigation = useNavigationContainerRef<StackRoutes>();
   const links = useMemo(() => linksFor(inShop), [inShop]);
   const [tab, setTab] = useState<string>();
+  const starting = phase === 'starting';
 
-  if (phase === 'starting') return <FirstSync />;
+  useEffect(() => {
+    // Once the first screen is drawn. If this fails, the screen that needs them tries again and says so.
+    const timer = starting ? undefined : setTimeout(() => fetchLaterScreens().catch(() => undefined), AFTER_FIRST_DRAW_MS);
+    return () => clearTimeout(timer);
+  }, [starting]);
+
+  if (starting) return <FirstSync />;
 
   const noteTab = (): void => {
     const tabs = navigation.getRootState()?.routes.find((route) => route.name === 'Tabs')?.state;

@@ -1,11 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import type { TabRoutes } from '@/constants/routes';
-import { CatalogueScreen } from '@/screens/catalogue/CatalogueScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
-import { MoreScreen } from '@/screens/more/MoreScreen';
-import { QuotationListScreen } from '@/screens/quotations/QuotationListScreen';
-import { ScanScreen } from '@/screens/scan/ScanScreen';
+import { fetchedLater } from './fetchedLater';
 import { PillBar } from './PillBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -18,10 +15,10 @@ export function MainTabs(): ReactElement {
   return (
     <Tabs.Navigator tabBar={drawBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Catalogue" component={CatalogueScreen} />
-      <Tabs.Screen name="Scan" component={ScanScreen} />
-      <Tabs.Screen name="Quotations" component={QuotationListScreen} />
-      <Tabs.Screen name="More" component={MoreScreen} />
+      <Tabs.Screen name="Catalogue" component={fetchedLater('CatalogueScreen')} />
+      <Tabs.Screen name="Scan" component={fetchedLater('ScanScreen')} />
+      <Tabs.Screen name="Quotations" component={fetchedLater('QuotationListScreen')} />
+      <Tabs.Screen name="More" component={fetchedLater('MoreScreen')} />
     </Tabs.Navigator>
   );
 }

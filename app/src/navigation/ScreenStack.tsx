@@ -7,22 +7,7 @@ import { InviteScreen } from '@/screens/account/InviteScreen';
 import { PasswordResetScreen } from '@/screens/account/PasswordResetScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { SignUpScreen } from '@/screens/account/SignUpScreen';
-import { AnalyticsScreen } from '@/screens/analytics/AnalyticsScreen';
-import { ProductEditScreen } from '@/screens/catalogue/ProductEditScreen';
-import { ProductScreen } from '@/screens/catalogue/ProductScreen';
-import { TagsScreen } from '@/screens/catalogue/TagsScreen';
-import { CustomerEditScreen } from '@/screens/customers/CustomerEditScreen';
-import { CustomerListScreen } from '@/screens/customers/CustomerListScreen';
-import { CustomerScreen } from '@/screens/customers/CustomerScreen';
-import { EditorScreen } from '@/screens/editor/EditorScreen';
-import { PurchaseOrderListScreen } from '@/screens/orders/PurchaseOrderListScreen';
-import { PurchaseOrderScreen } from '@/screens/orders/PurchaseOrderScreen';
-import { QuotationDetailScreen } from '@/screens/quotations/QuotationDetailScreen';
-import { DeleteDataScreen } from '@/screens/settings/DeleteDataScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { ShopSettingsScreen } from '@/screens/settings/ShopSettingsScreen';
-import { StaffScreen } from '@/screens/staff/StaffScreen';
-import { PendingChangesScreen } from '@/screens/sync/PendingChangesScreen';
+import { fetchedLater } from './fetchedLater';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -42,24 +27,24 @@ export function ScreenStack(): ReactElement {
       {phase === 'inShop' && (
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
-          <Stack.Screen name="Product" component={ProductScreen} />
-          <Stack.Screen name="ProductEdit" component={ProductEditScreen} />
-          <Stack.Screen name="Tags" component={TagsScreen} />
-          <Stack.Screen name="Editor" component={EditorScreen} />
-          <Stack.Screen name="Quotation" component={QuotationDetailScreen} />
-          <Stack.Screen name="Customers" component={CustomerListScreen} />
-          <Stack.Screen name="Customer" component={CustomerScreen} />
-          <Stack.Screen name="CustomerEdit" component={CustomerEditScreen} />
-          <Stack.Screen name="PurchaseOrders" component={PurchaseOrderListScreen} />
-          <Stack.Screen name="PurchaseOrder" component={PurchaseOrderScreen} />
-          <Stack.Screen name="Analytics" component={AnalyticsScreen} />
-          <Stack.Screen name="Staff" component={StaffScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="ShopSettings" component={ShopSettingsScreen} />
-          <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />
+          <Stack.Screen name="Product" component={fetchedLater('ProductScreen')} />
+          <Stack.Screen name="ProductEdit" component={fetchedLater('ProductEditScreen')} />
+          <Stack.Screen name="Tags" component={fetchedLater('TagsScreen')} />
+          <Stack.Screen name="Editor" component={fetchedLater('EditorScreen')} />
+          <Stack.Screen name="Quotation" component={fetchedLater('QuotationDetailScreen')} />
+          <Stack.Screen name="Customers" component={fetchedLater('CustomerListScreen')} />
+          <Stack.Screen name="Customer" component={fetchedLater('CustomerScreen')} />
+          <Stack.Screen name="CustomerEdit" component={fetchedLater('CustomerEditScreen')} />
+          <Stack.Screen name="PurchaseOrders" component={fetchedLater('PurchaseOrderListScreen')} />
+          <Stack.Screen name="PurchaseOrder" component={fetchedLater('PurchaseOrderScreen')} />
+          <Stack.Screen name="Analytics" component={fetchedLater('AnalyticsScreen')} />
+          <Stack.Screen name="Staff" component={fetchedLater('StaffScreen')} />
+          <Stack.Screen name="Settings" component={fetchedLater('SettingsScreen')} />
+          <Stack.Screen name="ShopSettings" component={fetchedLater('ShopSettingsScreen')} />
+          <Stack.Screen name="PendingChanges" component={fetchedLater('PendingChangesScreen')} />
         </>
       )}
-      {phase !== 'signedOut' && <Stack.Screen name="DeleteData" component={DeleteDataScreen} />}
+      {phase !== 'signedOut' && <Stack.Screen name="DeleteData" component={fetchedLater('DeleteDataScreen')} />}
       {/* These stay open when an old session turns out to have ended, and close themselves once their link is used. */}
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />

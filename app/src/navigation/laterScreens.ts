@@ -1,0 +1,21 @@
+// Reached only through the import() in fetchedLater.tsx, which keeps these out of the web's first download.
+export { AnalyticsScreen } from '@/screens/analytics/AnalyticsScreen';
+export { CatalogueScreen } from '@/screens/catalogue/CatalogueScreen';
+export { ProductEditScreen } from '@/screens/catalogue/ProductEditScreen';
+export { ProductScreen } from '@/screens/catalogue/ProductScreen';
+export { TagsScreen } from '@/screens/catalogue/TagsScreen';
+export { CustomerEditScreen } from '@/screens/customers/CustomerEditScreen';
+export { CustomerListScreen } from '@/screens/customers/CustomerListScreen';
+export { CustomerScreen } from '@/screens/customers/CustomerScreen';
+export { EditorScreen } from '@/screens/editor/EditorScreen';
+export { MoreScreen } from '@/screens/more/MoreScreen';
+export { PurchaseOrderListScreen } from '@/screens/orders/PurchaseOrderListScreen';
+export { PurchaseOrderScreen } from '@/screens/orders/PurchaseOrderScreen';
+export { QuotationDetailScreen } from '@/screens/quotations/QuotationDetailScreen';
+export { QuotationListScreen } from '@/screens/quotations/QuotationListScreen';
+export { ScanScreen } from '@/screens/scan/ScanScreen';
+export { DeleteDataScreen } from '@/screens/settings/DeleteDataScreen';
+export { SettingsScreen } from '@/screens/settings/SettingsScreen';
+export { ShopSettingsScreen } from '@/screens/settings/ShopSettingsScreen';
+export { StaffScreen } from '@/screens/staff/StaffScreen';
+export { PendingChangesScreen } from '@/screens/sync/PendingChangesScreen';
