@@ -8,3 +8,10 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+// A query is kept for minutes after its screen has closed, by a timer that would keep Jest running as long.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback: () => void, ms: number) => (setTimeout(callback, ms) as unknown as NodeJS.Timeout).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});

@@ -37,7 +37,11 @@ async function start(replies: Record<string, object>): Promise<void> {
   await screen.findByLabelText('Server address');
 }
 
-const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+async function press(name: string): Promise<void> {
+  const button = await screen.findByRole('button', { name }, { timeout: 20_000 });
+  await act(async () => fireEvent.press(button));
+}
+
 const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 test('Sign in asks for the server, and says when it cannot be reached', async () => {
@@ -67,7 +71,8 @@ test('Sign up leads to Create shop, which sends its fields and can be left for D
   const shop = { name: 'Test Tiles', currency: 'INR', taxPct: 18, quotePrefix: 'QT-', timeZone: expect.any(String) };
   await waitFor(() => expect(posts[1]).toMatchObject(['https://shop.example.com/shops', shop]));
   await press('Delete my data');
-  screen.getByRole('button', { name: 'Delete my account' });
+  await press('Delete my account');
+  await screen.findByText('Password is required');
 });
 
 test('a pasted invite link brings its server with it', async () => {
