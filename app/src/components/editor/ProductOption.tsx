@@ -11,6 +11,7 @@ import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
 import { lineOfProduct } from '@/hooks/editor/reducer';
 import { useEditorState } from '@/hooks/editor/useEditor';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useShop } from '@/hooks/useShop';
 import { roomTitle } from '@/services/editor/wording';
 
@@ -31,6 +32,7 @@ export function OptionRow({ marked, onPress, children }: OptionProps & { childre
 
 export function ProductOption({ product, ...option }: OptionProps & { product: Product }): ReactElement {
   const { currency } = useShop();
+  const wide = useIsWide();
   const here = useEditorState(({ copy }) => !!lineOfProduct(copy, product.id));
   const added = useEditorState(({ copy }) => {
     const rooms = new Set(copy.lines.filter((line) => line.productId === product.id).map((line) => roomTitle(line.room)));
@@ -38,7 +40,7 @@ export function ProductOption({ product, ...option }: OptionProps & { product: P
   });
   return (
     <OptionRow {...option}>
-      <Photo path={product.photoPaths[0]} size={54} />
+      <Photo path={product.photoPaths[0]} size={wide ? 44 : 54} />
       <VStack grow gap={0}>
         <Txt numberOfLines={2}>{product.name}</Txt>
         <Txt variant="meta" numberOfLines={1}>
@@ -49,7 +51,8 @@ export function ProductOption({ product, ...option }: OptionProps & { product: P
           {added && ` · ${added}`}
         </Txt>
       </VStack>
-      <Icon name={here ? 'checkmark-circle' : 'add-circle-outline'} size={24} color={here ? palette.accent : palette.inkMuted} />
+      {here && <Icon name="checkmark-circle" size={24} color={palette.accent} />}
+      {!here && !wide && <Icon name="add-circle-outline" size={24} />}
     </OptionRow>
   );
 }

@@ -52,9 +52,7 @@ function Figures(): ReactElement {
         <Txt grow={!!gap} variant="meta" color={gap ? gapInk : undefined}>
           {gap ?? showLoad(reading)}
         </Txt>
-        {waiting + wrongLines > 0 && (
-          <Button kind="link" title="Show me" label="Go to the unfinished line" onPress={showFirstFault} />
-        )}
+        {waiting + wrongLines > 0 && <Button kind="link" title="Show me" onPress={showFirstFault} />}
         {!gap && saving > 0 && <Badge tone="green" text={`Customer saves ${showMoney(saving, currency)}`} />}
       </HStack>
     </VStack>

@@ -3,7 +3,7 @@ import { tagPayload } from '@quotation/domain/qr';
 import { newProduct } from '@quotation/domain/records/product';
 import { newQuotation } from '@quotation/domain/records/quotation';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Modal } from 'react-native';
 import { newId } from '@/services/newId';
@@ -90,7 +90,7 @@ test("a refused save opens the sheet that holds the field, with the store's own 
   await press('Done');
   await press('Save draft');
   expect((await screen.findByLabelText('Note on this line')).props['aria-invalid']).toBe(true);
-  screen.getByRole('alert', { name: 'Note can have at most 4,000 characters' });
+  within(screen.UNSAFE_getByType(Modal)).getByRole('alert', { name: 'Note can have at most 4,000 characters' });
   expect(store.rows('quotations')).toEqual([]);
 });
 
