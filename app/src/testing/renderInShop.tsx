@@ -65,8 +65,7 @@ export async function signInOffline({ role = 'owner', rows }: ShopSetUp = {}): P
   await writeSession({ serverUrl, login: { token: 'token', account: { uid, email, role, shopId } } });
 }
 
-/** Renders anything that brings its own navigation, such as `<AppScreens />`, and gives the real store. Call `signInOffline` first. */
-export async function renderWithSession(content: ReactElement): Promise<ShopStore> {
+async function renderWithSession(content: ReactElement): Promise<ShopStore> {
   const opened: { store?: ShopStore | null } = {};
   function Content(): ReactElement | null {
     const store = useContext(StoreContext);

@@ -29,10 +29,13 @@ export function FirstSync(): ReactElement {
     <ScrollView role="main" style={styles.page} contentContainerStyle={styles.centred}>
       {(slow || problem) && (
         <VStack aria-live="polite" style={styles.column}>
+          <Txt variant="display" role="heading" aria-level={1} align="center">
+            Opening your shop
+          </Txt>
           {problem ? (
-            <EmptyState icon="cloud-offline-outline" title="Your shop is not on this device yet" hint={problem} />
+            <EmptyState icon="cloud-offline-outline" title="It is not all on this device yet" hint={problem} />
           ) : (
-            <Loading what={firstSync ? 'Getting your shop ready to work offline' : 'Opening your shop'} />
+            <Loading what={firstSync ? 'Getting ready to work offline' : 'Loading'} />
           )}
           {!!firstSync?.done && (
             <Txt variant="meta" align="center">

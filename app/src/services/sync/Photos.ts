@@ -95,7 +95,7 @@ export class Photos implements PhotoLibrary {
   download(path: string, size: PhotoSize): Promise<boolean> {
     const name = photoFileName(path, size);
     const fetchIt = async (): Promise<boolean> => {
-      if (this.uris.has(name)) return true;
+      if (await this.onDevice(name)) return true;
       if (this.isOffline() || this.closed) return false;
       const bytes = await this.api.download(path, size);
       if (this.closed) return false;

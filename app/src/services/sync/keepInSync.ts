@@ -10,8 +10,8 @@ import { ThumbnailFetcher } from './ThumbnailFetcher';
 
 /** A burst of hints, as when a colleague's queue replays, costs one pull in this time. */
 const HINT_GAP_MS = 200;
-/** 1,200 a minute at most, which leaves the server's rate limit to the user's own work. */
-const THUMBNAIL_GAP_MS = 50;
+/** 800 a minute at most, so that a user's three devices together stay under the server's rate limit. */
+const THUMBNAIL_GAP_MS = 75;
 
 function pause(ms: number): Promise<void> {
   return new Promise((resume) => setTimeout(resume, ms));

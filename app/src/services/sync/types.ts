@@ -92,7 +92,7 @@ export interface SyncStatus {
   waiting: number;
   failed: number;
   /** Records read so far, until the device has all that it should hold. */
-  firstSync: { done: number; total?: number } | null;
+  firstSync: { done: number } | null;
   /** When false, older quotations and orders are found through the server. */
   holdsAllHistory: boolean;
   /** Why the last exchange with the server did not finish. */
