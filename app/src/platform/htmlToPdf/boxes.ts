@@ -5,9 +5,12 @@ export function outline({ pdf }: Sheet, { x, y, width, height }: DOMRect, style:
   return pdf.roundedRect(x, y, width, height, parseFloat(style.borderTopLeftRadius));
 }
 
-export function paintBox(sheet: Sheet, element: Element, style: CSSStyleDeclaration): void {
+export function paintBackground(sheet: Sheet, element: Element, style: CSSStyleDeclaration): void {
   const background = paintOf(style.backgroundColor);
   if (background) outline(sheet, element.getBoundingClientRect(), style).fill(background.rgb);
+}
+
+export function paintBorders(sheet: Sheet, element: Element, style: CSSStyleDeclaration): void {
   if (style.borderStyle === 'none') return;
   const { x, y, width, height, right, bottom } = element.getBoundingClientRect();
   for (const side of ['Top', 'Right', 'Bottom', 'Left'] as const) {

@@ -1,7 +1,7 @@
 import PDFDocument from 'pdfkit';
 import { toBlob } from 'pdfkit/output';
 import type { PageSize } from '../print.types';
-import { outline, paintBox, paintDrawing, paintImage } from './boxes';
+import { outline, paintBackground, paintBorders, paintDrawing, paintImage } from './boxes';
 import { embeddedFaces } from './faces';
 import { withLayout } from './layout';
 import type { Sheet } from './sheet';
@@ -21,8 +21,9 @@ function paintChildren(sheet: Sheet, element: Element, style: CSSStyleDeclaratio
 function paintElement(sheet: Sheet, element: Element): void {
   if (element.localName === 'svg') return paintDrawing(sheet, element as SVGSVGElement);
   const style = sheet.view.getComputedStyle(element);
-  paintBox(sheet, element, style);
-  if (element.localName === 'img') return paintImage(sheet, element as HTMLImageElement);
+  paintBackground(sheet, element, style);
+  if (element.localName === 'img') paintImage(sheet, element as HTMLImageElement);
+  paintBorders(sheet, element, style);
   if (style.overflowX !== 'hidden') return paintChildren(sheet, element, style);
   sheet.pdf.save();
   outline(sheet, element.getBoundingClientRect(), style).clip();

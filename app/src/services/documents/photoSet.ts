@@ -12,14 +12,16 @@ const STEPS = [
   [220, 0.45],
   [160, 0.35],
 ] as const;
-const REMEMBERED_PHOTOS = 300;
-/** Stored photos never change, so one that was shrunk for a preview serves the PDF too. */
-const shrunk = new Map<string, string>();
+const REMEMBERED_PHOTOS = 200;
 
-export interface PhotoSource {
-  thumbBase64(path: string): Promise<string | null>;
-  isOffline(): boolean;
+/** The part of the store that is needed. */
+interface PhotoSource {
+  photos: { thumbBase64(path: string): Promise<string | null> };
+  status(): { offline: boolean };
 }
+
+/** Stored photos never change, so those that were read and shrunk for a preview serve the PDF too. They go with their store. */
+const remembered = new WeakMap<PhotoSource, Map<string, string>>();
 
 export interface PhotoProgress {
   done: number;
@@ -30,14 +32,11 @@ function bytesOf(base64: string): number {
   return (base64.length * 3) / 4;
 }
 
-async function withinBudget(path: string, thumb: string, budget: number): Promise<string> {
-  if (bytesOf(thumb) <= budget) return thumb;
-  let jpeg = shrunk.get(path) ?? thumb;
+async function withinBudget(thumb: string, budget: number): Promise<string> {
+  let jpeg = thumb;
   for (const [edge, quality] of STEPS) {
     if (bytesOf(jpeg) > budget) jpeg = await shrinkJpeg(thumb, edge, quality);
   }
-  if (shrunk.size >= REMEMBERED_PHOTOS) shrunk.clear();
-  shrunk.set(path, jpeg);
   return jpeg;
 }
 
@@ -48,16 +47,17 @@ export async function gatherPhotos(
   onProgress: (progress: PhotoProgress) => void,
 ): Promise<Map<string, string>> {
   const budget = PHOTO_BYTES / Math.min(paths.length, BUDGETED_PHOTOS);
+  const known = remembered.get(source) ?? new Map<string, string>();
   const thumbs = new Map<string, string>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let waiting = true;
 
   async function fetchThumb(path: string): Promise<void> {
-    let thumb = await source.thumbBase64(path);
+    let thumb = known.get(path) ?? (await source.photos.thumbBase64(path));
     // A colleague's photo may still be on its way to the server.
-    while (!thumb && waiting && !source.isOffline()) {
+    while (!thumb && waiting && !source.status().offline) {
       await new Promise((resolve) => setTimeout(resolve, ASK_AGAIN_MS));
-      thumb = await source.thumbBase64(path);
+      thumb = await source.photos.thumbBase64(path);
     }
     if (!thumb || !waiting) return;
     thumbs.set(path, thumb);
@@ -72,7 +72,9 @@ export async function gatherPhotos(
   waiting = false;
   clearTimeout(timer);
   const fitted = await Promise.allSettled(
-    [...thumbs].map(async ([path, thumb]) => [path, await withinBudget(path, thumb, budget)] as const),
+    [...thumbs].map(async ([path, thumb]) => [path, await withinBudget(thumb, budget)] as const),
   );
-  return new Map(fitted.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : [])));
+  const photos = new Map(fitted.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : [])));
+  remembered.set(source, new Map([...known, ...photos].slice(-REMEMBERED_PHOTOS)));
+  return photos;
 }

@@ -37,11 +37,7 @@ export function figureColumns({ quotation, shop }: Printable): FigureColumn[] {
     {
       heading: `RATE (${symbol})`,
       role: 'figure',
-      entryOf: (line) => [
-        money(rateBeforeTax(line, taxPct)),
-        `per ${unitName(line.unit)}`,
-        line.priceIncludesTax && `${money(line.unitPrice)} with ${shop.taxLabel}`,
-      ],
+      entryOf: (line) => [money(rateBeforeTax(line, taxPct)), `per ${unitName(line.unit)}`],
     },
     { heading: 'DISC.', role: 'figure', entryOf: (line) => [line.lineDiscountPct ? `${showNumber(line.lineDiscountPct)}%` : ''] },
     {

@@ -33,8 +33,7 @@ export async function quotationPages(
   const printable = printableOf(quotation, { shop, customer, date: dayOf(new Date().toISOString(), shop.timeZone) });
   const paths = photoPathsOf(printable);
   const numbered = numberWaitMs > 0 && store.awaitNumber(quotation.id, numberWaitMs);
-  const source = { thumbBase64: (path: string) => store.photos.thumbBase64(path), isOffline: () => store.status().offline };
-  const photos = await gatherPhotos(paths, source, (progress) => onStep({ waitingFor: 'photos', ...progress }));
+  const photos = await gatherPhotos(paths, store, (progress) => onStep({ waitingFor: 'photos', ...progress }));
   onStep({ waitingFor: 'number' });
   await numbered;
   onStep({ waitingFor: 'pages' });

@@ -1,7 +1,7 @@
 import { shortReference, showDocumentNumber } from '@quotation/domain/numbering';
 import { html, type Markup } from '../html';
 import { A4, htmlDocument } from '../htmlDocument';
-import { paginate } from '../paginate';
+import { heightOf, paginate } from '../paginate';
 import { block, cell, kept, markupOf, shortLine, stack, textLine, type Block } from './blocks';
 import { proseBlocks, totalsBlocks } from './closing';
 import { openingBlocks } from './opening';
@@ -9,6 +9,7 @@ import { titleOf, type PhotoSet, type Printable } from './printable';
 import { CONTENT, GUTTER, QUOTATION_CSS } from './styles';
 import { tableBlocks } from './table';
 
+const SHORT_PROSE = CONTENT.height / 4;
 const HALF = (CONTENT.width - GUTTER) / 2;
 
 /** Heads every page but the first. */
@@ -22,15 +23,11 @@ function runningHead({ quotation, shop, customer }: Printable): Block {
 
 function flowOf(printable: Printable, photos: PhotoSet): Block[] {
   const table = tableBlocks(printable, photos);
-  return [
-    ...openingBlocks(printable, photos),
-    ...table.slice(0, -1),
-    // The totals never stand on a page without a line above them.
-    ...kept(table.slice(-1)),
-    ...totalsBlocks(printable),
-    ...proseBlocks('NOTES', printable.quotation.notes),
-    ...proseBlocks('TERMS', printable.shop.terms),
-  ];
+  const totals = totalsBlocks(printable);
+  const prose = [...proseBlocks('NOTES', printable.quotation.notes), ...proseBlocks('TERMS', printable.shop.terms)];
+  // The totals never stand on a page without a line above them, nor do a few lines of terms get a page to themselves.
+  const ending = heightOf(prose) <= SHORT_PROSE ? kept([...totals, ...prose]) : [...totals, ...prose];
+  return [...openingBlocks(printable, photos), ...table.slice(0, -1), ...kept(table.slice(-1)), ...ending];
 }
 
 function page({ quotation, shop }: Printable, blocks: Block[], position: string): Markup {

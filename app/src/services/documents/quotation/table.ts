@@ -1,17 +1,19 @@
 import { showSpecs, showWorking } from '@quotation/domain/lineText';
-import { showMoney, showNumber, showQuantity } from '@quotation/domain/money';
+import { showMoney, showNumber, showQuantity, showRate } from '@quotation/domain/money';
 import type { QuoteLine } from '@quotation/domain/records/line';
+import type { Letterhead } from '@quotation/domain/records/shop';
 import { groupByRoom, roomSubtotal } from '@quotation/domain/rooms';
 import { palette } from '@/constants/theme';
 import { html, type Markup } from '../html';
 import { heightOf } from '../paginate';
+import { wrapText } from '../typeset';
 import { block, cell, figureWidth, gap, kept, markupOf, shortLine, stack, textLine, textLines, type Block } from './blocks';
 import { figureColumns, type FigureColumn } from './columns';
 import type { PhotoSet, Printable } from './printable';
-import { CONTENT, GUTTER, PHOTO } from './styles';
+import { CONTENT, GUTTER, PHOTO, TEXT } from './styles';
 
 const INSET = 10;
-const ROW_PADDING = 8;
+const ROW_PADDING = 6;
 const WIDTH = CONTENT.width - 2 * INSET;
 // Text past these goes on in blocks of its own, so that a row too tall for any page can be parted between them.
 const LINES_BESIDE_FIGURES = 24;
@@ -26,6 +28,7 @@ const PLACEHOLDER = html`<div class="photo missing">
 interface Grid {
   numberWidth: number;
   figures: FigureColumn[];
+  shop: Letterhead;
 }
 
 function columnHeadings({ numberWidth, figures }: Grid): Block {
@@ -60,11 +63,20 @@ function packingOf({ wastagePct, coverageSqftPerBox, piecesPerBox }: QuoteLine):
     .join(' · ');
 }
 
+function markedPriceOf({ unitPrice, unit }: QuoteLine, { currency, taxLabel }: Letterhead): string {
+  return `Marked price ${showRate(unitPrice, unit, currency)}, including ${taxLabel}`;
+}
+
+/** Small print, with no separating dot left at the end or the start of a line. */
+function listLines(text: string, width: number): Block[] {
+  return wrapText(text, TEXT.small, width).map((line) => textLine('small', line.replace(/^· | ·$/g, '')));
+}
+
 /** The name beside the figures, and below both the working and the note. */
 function rowText(line: QuoteLine, grid: Grid, indent: number): Block[] {
   const width = WIDTH - indent;
   const nameWidth = grid.figures.reduce((left, column) => left - column.width - GUTTER, width);
-  const name = [...textLines('item', line.nameSnapshot, nameWidth), ...textLines('small', showSpecs(line), nameWidth)];
+  const name = [...textLines('item', line.nameSnapshot, nameWidth), ...listLines(showSpecs(line), nameWidth)];
   const beside = name.slice(0, LINES_BESIDE_FIGURES);
   const figures = grid.figures.map((column) => {
     const [figure, ...remarks] = column.entryOf(line);
@@ -76,7 +88,8 @@ function rowText(line: QuoteLine, grid: Grid, indent: number): Block[] {
   });
   const below = [
     ...textLines('working', showWorking(line), width),
-    ...textLines('small', packingOf(line), width),
+    ...listLines(packingOf(line), width),
+    ...listLines(line.priceIncludesTax ? markedPriceOf(line, grid.shop) : '', width),
     ...textLines('body', line.note, width),
   ];
   return [
@@ -111,7 +124,11 @@ function rowBlocks(line: QuoteLine, position: number, grid: Grid, photos: PhotoS
 export function tableBlocks(printable: Printable, photos: PhotoSet): Block[] {
   const { lines } = printable.quotation;
   if (lines.length === 0) return [];
-  const grid = { numberWidth: figureWidth('figure', String(lines.length)), figures: figureColumns(printable) };
+  const grid = {
+    numberWidth: figureWidth('figure', String(lines.length)),
+    figures: figureColumns(printable),
+    shop: printable.shop,
+  };
   const headings = columnHeadings(grid);
   const rooms = groupByRoom(lines);
   let position = 0;
