@@ -9,7 +9,6 @@ export async function buildServer(outdir: string = 'dist'): Promise<void> {
     bundle: true,
     platform: 'node',
     format: 'esm',
-    target: 'node20',
     external: Object.keys(dependencies),
     // The bundled CommonJS libraries expect these.
     banner: { js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);" },

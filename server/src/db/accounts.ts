@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { prepared } from './prepared';
 import type { AccountRow, Db, LinkRow } from './tables';
 
 export interface SessionHolder extends Pick<AccountRow, 'id' | 'uid' | 'shop_id' | 'role'> {
@@ -39,14 +40,17 @@ export async function insertSession(db: Db, id: string, accountId: string, now: 
   await db.insertInto('sessions').values({ id, account_id: accountId, used_at: now }).execute();
 }
 
-export function findSessionHolder(db: Db, sessionId: string): Promise<SessionHolder | undefined> {
-  return db
+const selectHolder = prepared((db, { sessionId }: { sessionId: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.account_id')
     .leftJoin('shops', 'shops.id', 'accounts.shop_id')
     .select(['accounts.id', 'accounts.uid', 'accounts.shop_id', 'accounts.role', 'used_at', 'time_zone', 'epoch'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', sessionId),
+);
+
+export async function findSessionHolder(db: Db, sessionId: string): Promise<SessionHolder | undefined> {
+  return (await selectHolder(db, { sessionId }))[0];
 }
 
 export async function touchSession(db: Db, id: string, now: number): Promise<void> {

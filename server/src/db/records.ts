@@ -1,5 +1,6 @@
 import type { Records, Resource } from '@quotation/domain/api';
 import { sql } from 'kysely';
+import { prepared } from './prepared';
 import type { Db, RecordRow, Tables } from './tables';
 
 export const TABLE_OF = {
@@ -19,18 +20,34 @@ function tableOf(resource: Resource): 'customers' {
   return TABLE_OF[resource] as 'customers';
 }
 
+function forEachTable<T>(make: (table: 'customers') => T): Record<Resource, T> {
+  const resources = Object.keys(TABLE_OF) as Resource[];
+  return Object.fromEntries(resources.map((resource) => [resource, make(tableOf(resource))])) as Record<Resource, T>;
+}
+
+const selectDoc = forEachTable((table) =>
+  prepared((db, { shopId, id }: { shopId: string; id: string }) =>
+    db.selectFrom(table).select('doc').where('id', '=', id).where('shop_id', '=', shopId),
+  ),
+);
+
+const insertUnlessTaken = forEachTable((table) =>
+  prepared((db, row: RecordRow) =>
+    db
+      .insertInto(table)
+      .values(row)
+      .onConflict((clash) => clash.column('id').doNothing())
+      .returning('id'),
+  ),
+);
+
 export async function findRecord<R extends Resource>(
   db: Db,
   resource: R,
   shopId: string,
   id: string,
 ): Promise<Records[R] | undefined> {
-  const row = await db
-    .selectFrom(tableOf(resource))
-    .select('doc')
-    .where('id', '=', id)
-    .where('shop_id', '=', shopId)
-    .executeTakeFirst();
+  const [row] = await selectDoc[resource](db, { shopId, id });
   return row && JSON.parse(row.doc);
 }
 
@@ -40,12 +57,7 @@ export async function hasAnyRecord(db: Db, resource: Resource, shopId: string): 
 
 /** False when the id is taken, in any shop. */
 export async function insertRow(db: Db, resource: Resource, row: RecordRow): Promise<boolean> {
-  const result = await db
-    .insertInto(tableOf(resource))
-    .values(row)
-    .onConflict((clash) => clash.column('id').doNothing())
-    .executeTakeFirstOrThrow();
-  return result.numInsertedOrUpdatedRows === 1n;
+  return (await insertUnlessTaken[resource](db, row)).length > 0;
 }
 
 export async function updateRow(

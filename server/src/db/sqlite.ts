@@ -17,6 +17,7 @@ import { ReaderDriver } from './readerDriver';
 import type { Db } from './tables';
 
 const CACHED_STATEMENTS = 300;
+const CACHE_KB = 8000;
 /** Most commits touch the same few index pages, which a longer log copies into the database less often. */
 const CHECKPOINT_PAGES = 4000;
 
@@ -62,6 +63,7 @@ export function openSqlite(file?: string): Engine {
   connection.pragma('journal_mode = wal');
   connection.pragma('synchronous = full');
   connection.pragma('fullfsync = on');
+  connection.pragma(`cache_size = -${CACHE_KB}`);
   connection.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const db = kyselyOn(new WriterDriver(connection));
   const reader = file ? kyselyOn(new ReaderDriver(file)) : db;

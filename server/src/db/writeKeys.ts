@@ -1,12 +1,11 @@
+import { prepared } from './prepared';
 import type { Db, WriteKeyRow } from './tables';
 
-export function findWriteKey(db: Db, shopId: string, id: string): Promise<WriteKeyRow | undefined> {
-  return db.selectFrom('write_keys').selectAll().where('id', '=', id).where('shop_id', '=', shopId).executeTakeFirst();
-}
+export const findWriteKey = prepared((db, { shopId, id }: { shopId: string; id: string }) =>
+  db.selectFrom('write_keys').selectAll().where('id', '=', id).where('shop_id', '=', shopId),
+);
 
-export async function insertWriteKey(db: Db, row: WriteKeyRow): Promise<void> {
-  await db.insertInto('write_keys').values(row).execute();
-}
+export const insertWriteKey = prepared((db, row: WriteKeyRow) => db.insertInto('write_keys').values(row));
 
 /** The keys themselves stay as long as the shop: a device may come back with an old write at any time. */
 export async function dropRepliesBefore(db: Db, stamp: number): Promise<void> {

@@ -22,7 +22,7 @@ export async function onlyOnce<R extends Resource>(
 ): Promise<Saved<Records[R]>> {
   if (!writeKey) return work();
   const id = `${write.uid} ${writeKey.key}`;
-  const known = await findWriteKey(write.tx, write.shop.id, id);
+  const [known] = await findWriteKey(write.tx, { shopId: write.shop.id, id });
   if (known) {
     if (known.fingerprint !== writeKey.fingerprint) {
       throw new RuleError('invalid', { code: 'key_reused', message: 'This Idempotency-Key was used for a different request' });

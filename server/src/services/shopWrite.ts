@@ -95,7 +95,8 @@ export class ShopWrite implements Writer {
 
   async finish(): Promise<void> {
     if (this.#clock === this.#lockedAt) return;
-    await saveShop(this.tx, this.shop.id, {
+    await saveShop(this.tx, {
+      id: this.shop.id,
       clock: this.#clock,
       tallies: JSON.stringify(this.#tallies),
       time_zone: this.shop.timeZone,
