@@ -19,12 +19,12 @@ export function CustomerChoice(): ReactElement {
   const customer = useRow('customers', customerId);
   const error = useEditorState(({ refusal }) => refusal.customerId);
   useWhenWanted('customerId', () => reveal(block.current));
-  const details = customer ? [customer.phone, customer.address].filter(Boolean).join(' · ') : 'Search, or add a new one';
+  const details = customer ? [customer.phone, customer.address].filter(Boolean).join(' · ') : '';
   return (
     <View ref={block} style={{ gap: space.sm }}>
       <SectionHeading title="Customer" />
       <Card
-        label={customer ? `Customer: ${customer.name}` : 'Choose a customer'}
+        label={customer ? `Customer: ${customer.name} ${details}` : 'Choose a customer'}
         onPress={() => editor.openSheet({ kind: 'customer' })}
         style={[{ padding: 10 }, !!error && { borderColor: palette.danger }]}
       >

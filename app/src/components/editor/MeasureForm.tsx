@@ -61,15 +61,7 @@ export function MeasureForm({ line }: { line: TypedLine }): ReactElement {
       ))}
       <HStack align="stretch">
         <Button grow compact kind="dashed" title="+ Floor or wall" label="Add a floor or wall" onPress={() => add(false)} />
-        <Button
-          grow
-          compact
-          kind="dashed"
-
-          title="− Door, window"
-          label="Take off a door or window"
-          onPress={() => add(true)}
-        />
+        <Button grow compact kind="dashed" title="− Door or window" label="Take off a door or window" onPress={() => add(true)} />
       </HStack>
     </VStack>
   );

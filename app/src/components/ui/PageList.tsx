@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useLayoutEffect, useRef, type ReactElement, type RefObject } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { sizes, space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { pageColumn } from './Page';
@@ -20,6 +20,14 @@ interface PageListProps<T> {
 
 const NO_ANCHORING = { disabled: true };
 
+const RowCount = createContext<RefObject<number>>({ current: 0 });
+
+// Layout events come late. FlashList throws on one for a row that a search has meanwhile removed.
+function Cell({ index, onLayout, ...view }: ViewProps & { index: number }): ReactElement {
+  const count = use(RowCount);
+  return <View {...view} onLayout={(event) => index < count.current && onLayout?.(event)} />;
+}
+
 /** A long list, with room at its end for a Fab. */
 export function PageList<T extends { id: string }>({
   items,
@@ -34,19 +42,24 @@ export function PageList<T extends { id: string }>({
   const paddingBottom = useBottomInset() + sizes.fab + space.xl;
   const list = useRef<FlashListRef<T>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topFor]);
+  const count = useRef(0);
+  useLayoutEffect(() => void (count.current = items.length), [items]);
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={[pageColumn, { paddingBottom: gap }]}>{render(item)}</View>}
-      ListHeaderComponent={<View style={[pageColumn, styles.header]}>{header}</View>}
-      ListFooterComponent={<View style={[pageColumn, { paddingBottom }]}>{footer}</View>}
-      ListEmptyComponent={empty}
-      onEndReached={onEndReached}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_ANCHORING}
-    />
+    <RowCount value={count}>
+      <FlashList
+        CellRendererComponent={Cell}
+        ref={list}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <View style={[pageColumn, { paddingBottom: gap }]}>{render(item)}</View>}
+        ListHeaderComponent={<View style={[pageColumn, styles.header]}>{header}</View>}
+        ListFooterComponent={<View style={[pageColumn, { paddingBottom }]}>{footer}</View>}
+        ListEmptyComponent={empty}
+        onEndReached={onEndReached}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_ANCHORING}
+      />
+    </RowCount>
   );
 }
 

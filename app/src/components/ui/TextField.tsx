@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fonts, palette, sizes, space } from '@/constants/theme';
 import { IconButton } from './Button';
 import { Field, FieldBox, type FieldProps } from './Field';
@@ -43,7 +43,10 @@ export function TextField({
           placeholderTextColor={palette.inkMuted}
           maxFontSizeMultiplier={1.4}
           {...input}
+          // react-native-web selects a moment late, which would swallow a quick typist's first digit.
+          selectTextOnFocus={input.selectTextOnFocus && Platform.OS !== 'web'}
           onFocus={(event) => {
+            if (input.selectTextOnFocus && Platform.OS === 'web') (event.target as unknown as HTMLInputElement).select();
             setFocused(true);
             input.onFocus?.(event);
           }}
