@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { divideToMoney, divideToQuantity, divideUpToWhole, percentFactor, plain, roundQuantity } from './decimal';
 import type { Unit } from './units';
 
-export const SQFT_PER_SQM: Big = new Big('10.7639');
+const SQFT_PER_SQM: Big = new Big('10.7639');
 /** The editor offers to drop a last box that is used less than this. */
 const BARELY_USED = 0.05;
 
@@ -51,7 +51,7 @@ function sqftInUnit(sqft: Big, unit: Unit): Big {
 }
 
 /** A number of whole boxes in the unit of the price. */
-export function quantityOfBoxes(packing: Packing, boxes: number): number {
+function quantityOfBoxes(packing: Packing, boxes: number): number {
   if (packing.unit === 'box') return boxes;
   if (packing.unit === 'piece') return boxes * (packing.piecesPerBox ?? 0);
   return plain(sqftInUnit(new Big(boxes).times(packing.coverageSqftPerBox ?? 0), packing.unit));

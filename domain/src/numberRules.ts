@@ -12,7 +12,7 @@ interface NumberRule {
 const MEASURE: NumberRule = { decimals: 4, allowsZero: false, max: 1e6, outOfRange: 'must be above 0 and at most 1,000,000' };
 
 /** Each kind of number is declared once, for typed fields and for the API. */
-export const NUMBER_RULES = {
+const NUMBER_RULES = {
   price: {
     decimals: 2,
     allowsZero: true,

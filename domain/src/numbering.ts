@@ -1,5 +1,5 @@
 export const ORDER_PREFIX = 'PO-';
-export const PENDING_NUMBER = 'Pending number';
+const PENDING_NUMBER = 'Pending number';
 
 export function documentNumber(prefix: string, counter: number): string {
   return prefix + String(counter).padStart(4, '0');

@@ -2,14 +2,14 @@ import type { ReactElement, Ref } from 'react';
 import type { Picture } from './pictures.types';
 
 /** `absent`: there is no camera to use. `failed`: there is one, and it did not start. */
-export type CameraState = 'starting' | 'ready' | 'denied' | 'absent' | 'failed';
+export type CameraCondition = 'starting' | 'ready' | 'denied' | 'absent' | 'failed';
 
 export interface Shutter {
   snap(): Promise<Picture>;
 }
 
 export interface CameraFeedProps {
-  onState: (state: CameraState) => void;
+  onState: (state: CameraCondition) => void;
   /** Called many times a second for as long as a QR code is in view. */
   onCode?: (payload: string) => void;
   ref?: Ref<Shutter>;

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type CSSProperties } from 'react';
-import type { CameraFeedComponent, CameraState, OpenCameraSettings } from './CameraFeed.types';
+import type { CameraFeedComponent, CameraCondition, OpenCameraSettings } from './CameraFeed.types';
 import type { Picture } from './pictures.types';
 
 // expo-camera's web view is held to 640 × 480, looks for a code three times a second, and stays on if closed while starting.
 
 const WIDTHS = { scanning: 1280, photos: 1920 };
 const BETWEEN_LOOKS_MS = 60;
-const STATE_BY_ERROR: Record<string, CameraState> = { NotAllowedError: 'denied', NotFoundError: 'absent' };
+const STATE_BY_ERROR: Record<string, CameraCondition> = { NotAllowedError: 'denied', NotFoundError: 'absent' };
 const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
 
 function stillOf(video: HTMLVideoElement): Picture {

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette, radii, shadows, sizes, space } from '@/constants/theme';
 import { Icon } from './Icon';
 import { VStack } from './Stacks';
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
 
 export interface Choice<T> {
@@ -20,20 +20,18 @@ interface ChoicesProps<T> {
   onChange: (value: T) => void;
 }
 
+function radio<T>(choice: Choice<T>, { value, onChange }: ChoicesProps<T>): TappableProps {
+  return { role: 'radio', 'aria-checked': choice.value === value, onPress: () => onChange(choice.value) };
+}
+
 /** Two to four choices on one track. */
-export function Segmented<T>({ label, choices, value, onChange }: ChoicesProps<T>): ReactElement {
+export function Segmented<T>(props: ChoicesProps<T>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {choices.map((choice) => {
-        const chosen = choice.value === value;
+    <View role="radiogroup" aria-label={props.label} style={styles.track}>
+      {props.choices.map((choice) => {
+        const chosen = choice.value === props.value;
         return (
-          <Tappable
-            key={choice.title}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(choice.value)}
-            style={[styles.segment, chosen && styles.chosenSegment]}
-          >
+          <Tappable key={choice.title} {...radio(choice, props)} style={[styles.segment, chosen && styles.chosenSegment]}>
             <Txt color={chosen ? palette.accent : palette.inkMuted} align="center">
               {choice.title}
             </Txt>
@@ -45,28 +43,19 @@ export function Segmented<T>({ label, choices, value, onChange }: ChoicesProps<T
 }
 
 /** A row of filters that scrolls sideways. */
-export function Chips<T>({ label, choices, value, onChange }: ChoicesProps<T>): ReactElement {
+export function Chips<T>(props: ChoicesProps<T>): ReactElement {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {choices.map((choice) => {
-          const chosen = choice.value === value;
-          return (
-            <Tappable
-              key={choice.title}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => onChange(choice.value)}
-              style={styles.target}
-            >
-              <View style={[styles.chip, chosen && styles.chosenChip]}>
-                <Txt color={chosen ? palette.onAccent : palette.inkMiddle}>
-                  {choice.count === undefined ? choice.title : `${choice.title} ${choice.count}`}
-                </Txt>
-              </View>
-            </Tappable>
-          );
-        })}
+      <View role="radiogroup" aria-label={props.label} style={styles.chips}>
+        {props.choices.map((choice) => (
+          <Tappable key={choice.title} {...radio(choice, props)} style={styles.target}>
+            <View style={[styles.chip, choice.value === props.value && styles.chosenChip]}>
+              <Txt color={choice.value === props.value ? palette.onAccent : palette.inkMiddle}>
+                {choice.count === undefined ? choice.title : `${choice.title} ${choice.count}`}
+              </Txt>
+            </View>
+          </Tappable>
+        ))}
       </View>
     </ScrollView>
   );
