@@ -35,14 +35,13 @@ export interface Footer {
 }
 
 export function figureLine(line: PriceTerms, quotationTaxPct: number): LineFigures {
-  const quantity = quantityOf(line);
+  const { qty, boxes } = quantityOf(line);
   const taxRate = line.taxPct ?? quotationTaxPct;
-  const amount = new Big(quantity.qty).times(line.unitPrice).times(percentFactor(-(line.lineDiscountPct ?? 0)));
+  const amount = new Big(qty).times(line.unitPrice).times(percentFactor(-(line.lineDiscountPct ?? 0)));
   const withTax = percentFactor(taxRate);
-  if (line.priceIncludesTax)
-    return { ...quantity, taxRate, lineTotal: divideToMoney(amount, withTax), gross: roundMoney(amount) };
+  if (line.priceIncludesTax) return { qty, boxes, taxRate, lineTotal: divideToMoney(amount, withTax), gross: roundMoney(amount) };
   const lineTotal = roundMoney(amount);
-  return { ...quantity, taxRate, lineTotal, gross: lineTotal.times(withTax) };
+  return { qty, boxes, taxRate, lineTotal, gross: lineTotal.times(withTax) };
 }
 
 /** The price of one unit before tax, shown beside a tax-inclusive price. */

@@ -17,7 +17,7 @@ const THUMB = 64;
 interface CatalogueRowProps extends Pick<TappableProps, 'onPress' | 'role' | 'aria-checked'> {
   product: Product;
   /** An icon at the row's end. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function CatalogueRow({ product, children, ...tappable }: CatalogueRowProps): ReactElement {

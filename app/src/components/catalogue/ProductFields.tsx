@@ -62,7 +62,7 @@ export function ProductFields({ form, onPhotoBusy }: { form: ProductForm; onPhot
         <NumberField
           label={`${taxLabel} rate`}
           suffix="%"
-          hint={`Leave blank for the quotation's rate, usually ${showNumber(taxPct)}%`}
+          hint={`Blank follows the quotation (${showNumber(taxPct)}%)`}
           {...text('taxPct')}
         />
         <Checkbox

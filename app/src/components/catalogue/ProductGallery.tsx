@@ -40,7 +40,7 @@ export function ProductGallery({ product: { name, photoPaths } }: { product: Pro
 }
 
 const styles = StyleSheet.create({
-  large: { width: '100%', aspectRatio: 4 / 3, maxHeight: 380, borderRadius: radii.card, backgroundColor: palette.card },
+  large: { width: '100%', aspectRatio: 4 / 3, maxHeight: 380, borderRadius: radii.card },
   corner: { position: 'absolute', left: space.sm, bottom: space.sm, width: 56, height: 56, pointerEvents: 'box-none' },
   thumb: { borderWidth: 2, borderColor: 'transparent', borderRadius: radii.field + 2 },
   shownThumb: { borderColor: palette.accent },

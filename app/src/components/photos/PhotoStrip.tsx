@@ -17,7 +17,7 @@ export function PhotoStrip({ label, ...list }: PhotoList & { label: string }): R
   return (
     <Field label={max > 1 ? `${label} (${paths.length} of ${max})` : label} error={problem ?? undefined}>
       {paths.length + preparing > 0 && (
-        <HStack wrap align="flex-start">
+        <HStack wrap gap={6} align="flex-start">
           {paths.map((path, index) => (
             <PhotoTile
               key={path}
@@ -48,7 +48,8 @@ export function PhotoStrip({ label, ...list }: PhotoList & { label: string }): R
             compact
             kind="dashed"
             icon="images-outline"
-            title="Choose photo"
+            title="Choose"
+            label="Choose photo"
             disabled={preparing > 0}
             onPress={choose}
           />

@@ -8,7 +8,7 @@ import { palette, radii, sizes } from '@/constants/theme';
 import { usePhotoUpload } from '@/hooks/usePhotoUpload';
 import { useShopStore } from '@/hooks/useShopStore';
 
-const SIDE = 92;
+const SIDE = 86;
 
 /** Covers its parent, a thumbnail, while the photo's upload has failed. */
 export function UploadRetry({ path, name }: { path: string; name: string }): ReactElement | null {

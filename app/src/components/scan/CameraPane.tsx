@@ -4,9 +4,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { palette } from '@/constants/theme';
 import { toastProblem } from '@/hooks/useAction';
 import { CameraFeed, openCameraSettings } from '@/platform/CameraFeed';
-import type { CameraFeedProps, CameraState } from '@/platform/CameraFeed.types';
+import type { CameraFeedProps, CameraCondition } from '@/platform/CameraFeed.types';
 
-type Trouble = Exclude<CameraState, 'starting' | 'ready'>;
+type Trouble = Exclude<CameraCondition, 'starting' | 'ready'>;
 
 const WHY = 'The camera scans QR tags and takes photos of products.';
 const HOW = openCameraSettings
@@ -25,7 +25,7 @@ function TroubleNote({ trouble, onRetry }: { trouble: Trouble; onRetry: () => vo
     ? { title: 'Open settings', onPress: () => void open().catch(toastProblem) }
     : { title: 'Try again', onPress: onRetry };
   return (
-    <ScrollView style={styles.trouble} contentContainerStyle={styles.centred}>
+    <ScrollView style={styles.troubled} contentContainerStyle={styles.centred}>
       <EmptyState icon="videocam-off-outline" {...TROUBLES[trouble]} action={action} />
     </ScrollView>
   );
@@ -33,24 +33,25 @@ function TroubleNote({ trouble, onRetry }: { trouble: Trouble; onRetry: () => vo
 
 /** The camera with `children` over it, or what stands in its way. */
 export function CameraPane({ children, ...feed }: Omit<CameraFeedProps, 'onState'> & { children: ReactNode }): ReactElement {
-  const [state, setState] = useState<CameraState>('starting');
+  const [state, setState] = useState<CameraCondition>('starting');
   const [attempt, setAttempt] = useState(0);
+  const troubled = state !== 'starting' && state !== 'ready';
   const retry = (): void => {
     setState('starting');
     setAttempt(attempt + 1);
   };
   return (
-    <View style={styles.pane}>
+    <View style={[styles.pane, troubled && styles.troubled]}>
       <CameraFeed key={attempt} {...feed} onState={setState} />
       {state === 'starting' && <ActivityIndicator aria-label="Starting the camera" size="large" color={palette.onAccent} />}
       {state === 'ready' && children}
-      {state !== 'starting' && state !== 'ready' && <TroubleNote trouble={state} onRetry={retry} />}
+      {troubled && <TroubleNote trouble={state} onRetry={retry} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pane: { flex: 1, justifyContent: 'center', overflow: 'hidden', backgroundColor: palette.bar },
-  trouble: { backgroundColor: palette.page },
+  troubled: { backgroundColor: palette.card },
   centred: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -42,7 +42,7 @@ export function Viewfinder({ onScan, style }: ViewfinderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden', backgroundColor: palette.bar },
+  frame: { flex: 1, overflow: 'hidden' },
   overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg, padding: space.md },
   target: { height: '55%', maxHeight: 230, aspectRatio: 1 },
   corner: {

@@ -4,7 +4,6 @@ import { CatalogueRow } from '@/components/catalogue/CatalogueRow';
 import { NoProducts, ProductFilters, useBrowsing } from '@/components/catalogue/ProductFilters';
 import { IconButton } from '@/components/ui/Button';
 import { Fab } from '@/components/ui/Fab';
-import { Icon } from '@/components/ui/Icon';
 import { TabPage } from '@/components/ui/Page';
 import { PageList } from '@/components/ui/PageList';
 
@@ -23,9 +22,7 @@ export function CatalogueScreen(): ReactElement {
         items={browsing.products}
         topFor={`${browsing.shelf} ${browsing.query}`}
         render={(product) => (
-          <CatalogueRow product={product} onPress={() => navigation.navigate('Product', { id: product.id })}>
-            <Icon name="chevron-forward" size={18} />
-          </CatalogueRow>
+          <CatalogueRow product={product} onPress={() => navigation.navigate('Product', { id: product.id })} />
         )}
         empty={<NoProducts browsing={browsing} onAdd={add} />}
       />

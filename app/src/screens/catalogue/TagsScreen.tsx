@@ -29,7 +29,7 @@ export function TagsScreen({ navigation, route }: ScreenProps<'Tags'>): ReactEle
   return (
     <Page
       title="QR tags"
-      subtitle="Print at 100%, not fitted to the page"
+      subtitle="Print at actual size (100%)"
       scroll={false}
       toolbar={<ProductFilters browsing={browsing} />}
       footer={

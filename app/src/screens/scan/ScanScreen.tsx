@@ -32,7 +32,7 @@ export function ScanScreen(): ReactElement {
       <View style={[pageColumn, styles.column]}>
         <Viewfinder onScan={onScan} style={styles.camera} />
         <Txt variant="meta" align="center">
-          A tag opens its product. The code on a PDF opens its quotation.
+          Scan a product’s tag or a quotation’s code
         </Txt>
       </View>
     </TabPage>
