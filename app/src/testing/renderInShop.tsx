@@ -65,7 +65,7 @@ export async function signInOffline({ role = 'owner', rows }: ShopSetUp = {}): P
   await writeSession({ serverUrl, login: { token: 'token', account: { uid, email, role, shopId } } });
 }
 
-async function renderWithSession(content: ReactElement): Promise<ShopStore> {
+export async function renderWithSession(content: ReactElement): Promise<ShopStore> {
   const opened: { store?: ShopStore | null } = {};
   function Content(): ReactElement | null {
     const store = useContext(StoreContext);
