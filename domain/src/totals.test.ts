@@ -29,6 +29,10 @@ test.each([...cases, house])('$name', ({ quotation, expected }) => {
   expect(quote(JSON.parse(JSON.stringify(priced)))).toEqual(priced);
 });
 
+test('a unit is read in any letter case', () => {
+  expect(quote({ lines: [{ ...tile, unit: ' Box ', areaSqft: 100 }] }).lines).toMatchObject([{ unit: 'box', qty: 7 }]);
+});
+
 describe('refusals name their field', () => {
   test.each([
     [{ lines: [{ ...tile, qty: 0 }] }, 'lines.0.qty', /above 0/],

@@ -52,8 +52,10 @@ export function flag(label: string): z.ZodBoolean {
   return z.boolean(missingOr(label, 'true or false'));
 }
 
-export function oneOf<const T extends readonly string[]>(label: string, values: T): z.ZodEnum<z.core.util.ToEnum<T[number]>> {
-  return z.enum(values, missingOr(label, `one of ${values.join(', ')}`));
+/** Letter case and outer spaces do not matter. */
+export function oneOf<const T extends readonly string[]>(label: string, values: T): z.ZodType<T[number], string> {
+  const tidied = (value: string): string => (typeof value === 'string' ? value.trim().toLowerCase() : value);
+  return z.preprocess(tidied, z.enum(values, missingOr(label, `one of ${values.join(', ')}`)));
 }
 
 /** Refuses a list past its limit before reading any of its items. */
