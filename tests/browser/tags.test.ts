@@ -33,6 +33,7 @@ function textWithin(words: PdfWord[], { left, top, width, height }: Region): str
   const inside = words.filter(
     (word) => word.left > left && word.right < left + width && word.top > top && word.bottom < top + height,
   );
+  inside.sort((a, b) => Math.round(a.top - b.top) || a.left - b.left);
   return inside.map(({ text }) => text).join(' ');
 }
 

@@ -8,6 +8,7 @@ const START_OF_TAG = /^q(t(:([pq](:[0-9a-f:-]*)?)?)?)?$/i;
 const SURELY_A_TAG = 12;
 const PAUSE_MS = { unsure: 250, sure: 800 };
 const MODIFIERS = ['Shift', 'CapsLock'];
+const INPUT_METHOD = 229;
 const ENDINGS = ['Enter', 'Tab'];
 
 function swallow(event: KeyboardEvent): void {
@@ -30,7 +31,9 @@ export const watchTypedScans: WatchTypedScans = (onScan) => {
 
   function hear(event: KeyboardEvent): void {
     if (MODIFIERS.includes(event.key)) return;
-    const character = event.key?.length === 1 && !event.ctrlKey && !event.metaKey && !event.altKey;
+    // An input method types for itself, so its keys cannot be held back.
+    const composing = event.isComposing || event.keyCode === INPUT_METHOD;
+    const character = event.key?.length === 1 && !composing && !event.ctrlKey && !event.metaKey && !event.altKey;
     if (held.length >= SURELY_A_TAG && ENDINGS.includes(event.key)) swallow(event);
     if (!character || !START_OF_TAG.test(held + event.key)) release();
     if (!character || !START_OF_TAG.test(held + event.key)) return;

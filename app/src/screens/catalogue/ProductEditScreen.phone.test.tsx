@@ -13,7 +13,10 @@ jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jes
 
 const SLOW = { timeout: 20_000 };
 const tile = newProduct({ id: newId(), name: 'Carrara Gloss', sku: 'CG-1', price: 50, coverageSqftPerBox: 15 }, testWriter);
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name: string): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 const type = (typed: Record<string, string>) =>
   Object.entries(typed).forEach(([label, text]) => fireEvent.changeText(screen.getByLabelText(label), text));
 
