@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Loading } from '@/components/ui/EmptyState';
+import { Overlay } from '@/components/ui/Overlay';
 import { palette, radii, space } from '@/constants/theme';
 import type { PdfStep } from '@/services/documents/quotation/pages';
 
@@ -19,7 +20,7 @@ function Cover({ step }: { step: PdfStep }): ReactElement {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Making the PDF">
+    <Overlay aria-label="Making the PDF">
       {slow && (
         <View style={styles.scrim}>
           <View aria-live="polite" style={styles.card}>
@@ -27,7 +28,7 @@ function Cover({ step }: { step: PdfStep }): ReactElement {
           </View>
         </View>
       )}
-    </Modal>
+    </Overlay>
   );
 }
 

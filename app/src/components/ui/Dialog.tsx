@@ -1,16 +1,31 @@
-import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { palette, radii, space } from '@/constants/theme';
 import type { OpenQuestion } from '@/services/prompts';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { HStack, VStack } from './Stacks';
 import { Txt } from './Txt';
+
+interface LayerProps {
+  'aria-label': string;
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** An answer may close the sheet beneath. iOS dismisses one modal at a time, and the one left over would block every tap. */
+function InPlaceLayer({ onRequestClose, ...props }: LayerProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
+  return <View accessibilityViewIsModal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill} {...props} />;
+}
+
+const Layer = Platform.OS === 'ios' ? InPlaceLayer : Overlay;
 
 /** Raised with `askToConfirm`. */
 export function Dialog({ question }: { question: OpenQuestion }): ReactElement {
   const { title, message, confirm, cancel = 'Cancel', danger, answer } = question;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+    <Layer aria-label={title} onRequestClose={() => answer(false)}>
       <View style={styles.scrim}>
         <VStack style={styles.dialog}>
           <Txt variant="title" role="heading" aria-level={2}>
@@ -27,7 +42,7 @@ export function Dialog({ question }: { question: OpenQuestion }): ReactElement {
           </HStack>
         </VStack>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

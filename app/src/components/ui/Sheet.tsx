@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radii, space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsWide } from '@/hooks/useIsWide';
 import { AboveKeyboard } from '@/platform/AboveKeyboard';
 import { IconButton } from './Button';
+import { Overlay } from './Overlay';
 import { PromptHost } from './PromptHost';
 import { Hairline, HStack, VStack } from './Stacks';
 import { Txt } from './Txt';
@@ -29,7 +30,7 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Shee
   const [rise] = useState(() => new Animated.Value(32));
   useEffect(() => Animated.timing(rise, { toValue: 0, duration: 120, useNativeDriver: Platform.OS !== 'web' }).start(), [rise]);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay aria-label={title} onRequestClose={onClose}>
       <View style={styles.scrim}>
         <AboveKeyboard>
           <View style={[styles.frame, wide && styles.wideFrame, { paddingTop: top + space.xl }]}>
@@ -65,7 +66,7 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Shee
         </AboveKeyboard>
       </View>
       <PromptHost />
-    </Modal>
+    </Overlay>
   );
 }
 
