@@ -7,11 +7,15 @@ const REMEMBERED_DAYS = 5000;
 const formats = new Map<string, Intl.DateTimeFormat>();
 const dayStarts = new Map<string, Instant>();
 
-function formatFor(timeZone: string): Intl.DateTimeFormat {
-  const key = timeZone.toLowerCase();
-  let format = formats.get(key);
-  if (!format) {
-    format = new Intl.DateTimeFormat('en-US', {
+/** Hermes has been known to refuse the newer name of a zone: Kolkata on iOS, and Kyiv on Android. */
+const FORMER_NAMES = new Map([
+  ['asia/kolkata', 'Asia/Calcutta'],
+  ['europe/kyiv', 'Europe/Kiev'],
+]);
+
+function newFormat(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
@@ -20,8 +24,17 @@ function formatFor(timeZone: string): Intl.DateTimeFormat {
       minute: '2-digit',
       hour12: true,
     });
-    formats.set(key, format);
+  } catch (error) {
+    const formerName = FORMER_NAMES.get(timeZone.toLowerCase());
+    if (!formerName) throw error;
+    return newFormat(formerName);
   }
+}
+
+function formatFor(timeZone: string): Intl.DateTimeFormat {
+  const key = timeZone.toLowerCase();
+  const format = formats.get(key) ?? newFormat(timeZone);
+  formats.set(key, format);
   return format;
 }
 
