@@ -51,6 +51,7 @@ test('the owner copies an invite link, its opener lands in the shop, and removal
   await openFromMore(owner, 'Staff');
   await fillIn(owner, { 'E-mail': 'Kiran@Example.com' });
   await owner.keyboard.press('Enter');
+  await seeText(owner, /^No e-mail was sent/);
   await button(owner, 'Copy link').click();
   await seeText(owner, 'Link copied');
   const copied = await owner.evaluate<string>('navigator.clipboard.readText()');

@@ -141,7 +141,7 @@ test('an invite link goes to the clipboard and the share sheet', async () => {
   const { store } = await renderInShop(StaffScreen);
   screen.getByText('Inviting and removing need a connection.');
   const inviteUrl = 'https://localhost/app/invite#token=abc';
-  const invited = { ...store.rows('members')[0]!, status: 'invited', inviteToken: 'abc', inviteUrl } as const;
+  const invited = { ...store.rows('members')[0]!, status: 'invited', inviteToken: 'abc', inviteUrl, sendsMail: true } as const;
   jest.spyOn((store as DeviceStore).api.members, 'invite').mockResolvedValue(invited);
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   type('E-mail', 'kiran@example.com');

@@ -14,6 +14,8 @@ export interface Member extends ShopRecord {
 export interface InvitedMember extends Member {
   inviteToken: string;
   inviteUrl: string;
+  /** Whether this link is also being e-mailed. */
+  sendsMail: boolean;
 }
 
 export function memberName(member: Pick<Member, 'email'> | undefined): string {

@@ -49,11 +49,12 @@ export async function invite(
 
   const inviteUrl = linkUrl(backend.publicUrl(), 'invite', inviteToken);
   const { mailer } = backend;
-  if (mailer && isNew) {
+  const sendsMail = mailer !== undefined && isNew;
+  if (sendsMail) {
     const text = `You are invited to make quotations for ${shopName}.\n\nOpen this link within 7 days to join:\n\n${inviteUrl}\n`;
     backend.inBackground('mail an invitation', () => mailer(member.email, `Join ${shopName}`, text));
   }
-  return { ...member, inviteToken, inviteUrl };
+  return { ...member, inviteToken, inviteUrl, sendsMail };
 }
 
 /** An address that has an account joins with that account's password, which stays as it is. */

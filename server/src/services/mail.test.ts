@@ -42,6 +42,8 @@ test("an invitation is mailed, and the shop's name cannot add a header", async (
   const [{ head, body }] = mailTo('new@example.com');
   expect(head).not.toMatch(/^Bcc/im);
   expect(body).toContain(`https://shop.example.com/app/invite#token=${invited.inviteToken}`);
+  const again = await owner.post('/members', { id: invited.id, email: invited.email });
+  expect([invited.sendsMail, again.sendsMail]).toEqual([true, false]);
 });
 
 test('a reset answers alike for every address, and mails only a few links, built from PUBLIC_URL', async () => {

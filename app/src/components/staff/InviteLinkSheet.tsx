@@ -22,8 +22,8 @@ export function InviteLinkSheet({ invited, onClose }: { invited: InvitedMember; 
   return (
     <Sheet title="Invite link" subtitle={invited.email} onClose={onClose}>
       <Txt variant="prose" color={palette.inkMiddle}>
-        Send it to them alone, since whoever opens it can join. It works once, within 7 days. If your server sends mail, a new
-        invitation is also e-mailed.
+        {invited.sendsMail ? 'This link is on its way by e-mail.' : 'No e-mail was sent, so pass this link on yourself.'} Give it
+        to them alone, since whoever opens it can join. It works once, within 7 days.
       </Txt>
       <Txt variant="meta" selectable color={palette.accent} style={styles.link}>
         {invited.inviteUrl}
