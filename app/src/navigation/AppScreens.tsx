@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { FirstSync } from '@/components/sync/FirstSync';
@@ -8,10 +8,12 @@ import type { StackRoutes } from '@/constants/routes';
 import { palette } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSession } from '@/hooks/useSession';
+import { declineScreenQuestions } from '@/services/prompts';
 import { fetchLaterScreens } from './fetchedLater';
-import { linksFor } from './links';
+import { linksFor, takeWaitingLink } from './links';
 import { ScreenStack } from './ScreenStack';
 import { SideRail } from './SideRail';
+import { tabOf } from './tabOf';
 
 // On the web this takes the tabs that are not showing out of the keyboard's reach.
 enableScreens();
@@ -31,6 +33,7 @@ export function AppScreens(): ReactElement {
   const navigation = useNavigationContainerRef<StackRoutes>();
   const links = useMemo(() => linksFor(inShop), [inShop]);
   const [tab, setTab] = useState<string>();
+  const screenKey = useRef<string>(undefined);
   const starting = phase === 'starting';
 
   useEffect(() => {
@@ -41,9 +44,13 @@ export function AppScreens(): ReactElement {
 
   if (starting) return <FirstSync />;
 
-  const noteTab = (): void => {
-    const tabs = navigation.getRootState()?.routes.find((route) => route.name === 'Tabs')?.state;
-    setTab(tabs?.routes[tabs.index ?? 0]?.name);
+  const onArrival = (): void => {
+    const linked = inShop && takeWaitingLink();
+    if (linked) navigation.resetRoot(linked);
+    const screen = navigation.getCurrentRoute();
+    if (screen?.key !== screenKey.current) declineScreenQuestions();
+    screenKey.current = screen?.key;
+    setTab(tabOf(screen?.name));
   };
   return (
     <NavigationContainer
@@ -51,8 +58,8 @@ export function AppScreens(): ReactElement {
       theme={THEME}
       linking={links}
       documentTitle={{ formatter: (_options, route) => pageTitle(route?.name) }}
-      onReady={noteTab}
-      onStateChange={noteTab}
+      onReady={onArrival}
+      onStateChange={onArrival}
     >
       <View style={styles.window}>
         {inShop && wide && <SideRail current={tab} onOpen={(screen) => navigation.navigate('Tabs', { screen }, { pop: true })} />}

@@ -11,6 +11,8 @@ export interface Question {
   danger?: boolean;
   /** Runs within the tap itself, for what a browser allows only then, such as sharing. */
   onConfirm?: () => void;
+  /** Stays open when the screen changes. */
+  outlastsScreen?: boolean;
 }
 
 export interface OpenQuestion extends Question {
@@ -51,6 +53,11 @@ export function askToConfirm(question: Question): Promise<boolean> {
     };
     setWaiting([...waiting, open]);
   });
+}
+
+/** The browser's Back button can take away the screen that a question was about. */
+export function declineScreenQuestions(): void {
+  for (const question of waiting) if (!question.outlastsScreen) question.answer(false);
 }
 
 export function showToast(message: string, options: ToastOptions = {}): void {

@@ -1,5 +1,5 @@
 import { useEffect, useId, useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { palette, radii, shadows, sizes, space } from '@/constants/theme';
@@ -24,13 +24,15 @@ function watchHosts(listener: () => void): () => void {
 }
 
 function ToastCard({ text1, isVisible, hide, props: { tone, action } }: ToastConfigParams<ToastOptions>): ReactElement | null {
+  // It keeps clear of the header's corner buttons.
+  const maxWidth = Math.min(480, useWindowDimensions().width - 120);
   if (!isVisible) return null;
   const act = (): void => {
     hide();
     action?.onPress();
   };
   return (
-    <HStack style={[styles.toast, { backgroundColor: tone === 'problem' ? palette.danger : palette.accentShade }]}>
+    <HStack style={[styles.toast, { maxWidth, backgroundColor: tone === 'problem' ? palette.danger : palette.accentShade }]}>
       <Icon name={tone === 'problem' ? 'alert-circle' : 'checkmark-circle'} color={palette.onAccent} />
       <Txt role="alert" color={palette.onAccent} style={styles.message}>
         {text1}
@@ -67,15 +69,12 @@ export function PromptHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // It keeps clear of the header's corner buttons.
   toast: {
     minHeight: sizes.target,
-    maxWidth: 480,
-    marginHorizontal: 60,
     paddingHorizontal: space.md,
     borderRadius: radii.button,
     boxShadow: shadows.floating,
   },
-  message: { flexShrink: 1, paddingVertical: space.sm },
+  message: { flexShrink: 1, minWidth: 0, paddingVertical: space.sm },
   action: { minHeight: sizes.target, minWidth: sizes.target, alignItems: 'center', justifyContent: 'center' },
 });

@@ -41,7 +41,14 @@ export async function offerPdf(pdf: MadePdf): Promise<void> {
     if (outcome === 'downloaded' && pdf.missingPhotos === 0) showToast(`Downloaded ${pdf.fileName}`);
     if (outcome !== 'needsTap') return;
     const onConfirm = (): void => void offerPdf(pdf);
-    await askToConfirm({ title: 'The PDF is ready', message: pdf.fileName, confirm: 'Share', cancel: 'Not now', onConfirm });
+    await askToConfirm({
+      title: 'The PDF is ready',
+      message: pdf.fileName,
+      confirm: 'Share',
+      cancel: 'Not now',
+      onConfirm,
+      outlastsScreen: true,
+    });
   } catch {
     showToast('The share sheet did not open. Try Share again', { tone: 'problem' });
   }

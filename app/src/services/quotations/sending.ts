@@ -24,7 +24,10 @@ export async function draftOf({ id, content, createdAt, duplicatedFromId }: Draf
 }
 
 function pdfFailure(cause: unknown): Error {
-  const reason = cause instanceof Error && cause.message ? ` (${cause.message})` : '';
+  // The browser's words for code that it could not fetch are a list of URLs.
+  const unfetched = cause instanceof Error && cause.name === 'AsyncRequireError';
+  const words = unfetched ? 'this device needs a connection to make its first one' : cause instanceof Error && cause.message;
+  const reason = words ? ` (${words})` : '';
   return conflict('pdf_failed', `The PDF could not be made${reason}. The quotation is saved as a draft, so try again`);
 }
 
