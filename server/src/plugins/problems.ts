@@ -41,7 +41,8 @@ function refusalFor(error: Failure): Refusal {
 
 export function sendProblem(error: Failure, request: FastifyRequest, reply: FastifyReply): void {
   const { status, problem, retryAfterSeconds } = refusalFor(error);
-  if (status >= 500) logFailure(request.log, `answer ${request.method} ${request.routeOptions.url}`, error);
+  const clientHungUp = request.raw.socket.destroyed && codeOf(error) === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (status >= 500 && !clientHungUp) logFailure(request.log, `answer ${request.method} ${request.routeOptions.url}`, error);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   reply.code(status).header('cache-control', 'no-store').type('application/json').send(problem);
