@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
@@ -8,14 +8,12 @@ import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
 import { useEditor, useEditorState, useWhenWanted } from '@/hooks/editor/useEditor';
 import { useReveal } from '@/hooks/editor/useReveal';
+import { useDrawnLines } from '@/hooks/useDrawnLines';
 import { useIsWide } from '@/hooks/useIsWide';
 import { readCopy } from '@/services/editor/readCopy';
 import { roomTitle } from '@/services/editor/wording';
 import { LineRow } from './LineRow';
 import { RoomHeading } from './RoomHeading';
-
-/** More than fit a screen. A long quotation shows these at once, and draws the rest without holding up the typing. */
-const FIRST_LINES = 16;
 
 function AddButtons({ findProducts }: { findProducts: () => void }): ReactElement {
   const editor = useEditor();
@@ -55,9 +53,8 @@ export function LineList(): ReactElement {
   const editor = useEditor();
   const wide = useIsWide();
   const outline = useEditorState((state) => state.outline);
-  const shown = useDeferredValue(Infinity, FIRST_LINES);
   const hasRooms = outline.some(({ room }) => room !== null);
-  const drawn = new Set(outline.flatMap(({ ids }) => ids).slice(0, shown));
+  const drawn = useDrawnLines(outline.flatMap(({ ids }) => ids));
   const findProducts = (): void =>
     editor.show(wide ? { wanted: 'catalogue' } : { openLineId: null, sheets: [{ kind: 'products' }] });
   return (

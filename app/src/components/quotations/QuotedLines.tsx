@@ -10,6 +10,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Hairline, HStack, VStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
+import { useDrawnLines } from '@/hooks/useDrawnLines';
 
 interface Pricing {
   /** The quotation's rate. */
@@ -66,6 +67,7 @@ export const QuotedLines = memo(function QuotedLines({
   ...pricing
 }: Pricing & { lines: readonly QuoteLine[] }): ReactElement {
   const rooms = groupByRoom(lines);
+  const drawn = useDrawnLines(rooms.flatMap((group) => group.lines.map((line) => line.id)));
   return (
     <VStack gap={space.sm}>
       {rooms.map(({ room, lines: roomLines }) => (
@@ -73,9 +75,7 @@ export const QuotedLines = memo(function QuotedLines({
           <SectionHeading title={room ?? (rooms.length > 1 ? 'Other items' : `Items (${lines.length})`)}>
             {rooms.length > 1 && <Txt variant="meta">{showMoney(roomSubtotal(roomLines), pricing.currency)}</Txt>}
           </SectionHeading>
-          {roomLines.map((line) => (
-            <QuotedLine key={line.id} line={line} {...pricing} />
-          ))}
+          {roomLines.map((line) => drawn.has(line.id) && <QuotedLine key={line.id} line={line} {...pricing} />)}
         </Fragment>
       ))}
     </VStack>
