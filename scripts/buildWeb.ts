@@ -10,7 +10,7 @@ const COMPRESSIBLE = /\.(js|html|css|json|ttf|wasm)$/;
 
 async function precompress(file: string): Promise<void> {
   const bytes = await readFile(file);
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, process.env.WEB_DIR ? { params: { 1: 3 } } : {}));
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
 }
 

@@ -46,3 +46,9 @@ test.each([
   expect(listed()).toEqual(expected);
   screen.getByRole('radio', { name: `All ${expected.length}` });
 });
+
+test('a draft opens in the editor', async () => {
+  const { went } = await renderInShop(QuotationListScreen, { rows: { quotations } });
+  fireEvent.press(await screen.findByText('Pending number'));
+  expect(went).toMatchObject([{ payload: { name: 'Editor', params: { id: quotations[1]!.id } } }]);
+});

@@ -15,8 +15,10 @@ import { SearchField } from '@/components/ui/TextField';
 import { space } from '@/constants/theme';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useQuotationList, type QuotationListing } from '@/hooks/useQuotationList';
+import { useShopStore } from '@/hooks/useShopStore';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useWorkingCopies } from '@/hooks/useWorkingCopies';
+import type { Row } from '@/services/sync/types';
 
 function statusChoices(counts: QuotationListing['counts']): Choice<QuotationStatus | null>[] {
   const each = QUOTATION_STATUSES.map((value) => ({ value, title: STATUS_LOOKS[value].title, count: counts[value] }));
@@ -34,6 +36,13 @@ export function QuotationListScreen(): ReactElement {
   const startNew = (): void => editor.startNew();
   const copies = useWorkingCopies();
   const unsaved = query.trim() === '' && (status === null || status === 'draft') ? copies : [];
+  const store = useShopStore();
+
+  /** A draft opens in the editor, unless it has a refused change, which is settled on its detail screen. */
+  function open({ id, status }: Row<'quotations'>): void {
+    const editable = status === 'draft' && store.writeState('quotations', id).state !== 'failed';
+    navigation.navigate(editable ? 'Editor' : 'Quotation', { id });
+  }
 
   function emptyState(): ReactElement | undefined {
     if (firstSync) return <Loading what="Getting the shop's quotations" />;
@@ -82,9 +91,7 @@ export function QuotationListScreen(): ReactElement {
       <PageList
         key={status}
         items={items}
-        render={(quotation) => (
-          <QuotationListCard quotation={quotation} onPress={() => navigation.navigate('Quotation', { id: quotation.id })} />
-        )}
+        render={(quotation) => <QuotationListCard quotation={quotation} onPress={() => open(quotation)} />}
         header={
           <>
             {unsaved.map((copy) => (
