@@ -5,6 +5,9 @@ import { useSession } from './useSession';
 import { useShop } from './useShop';
 import { useShopStore } from './useShopStore';
 
+/** Redrawing the screen for each photo would slow the work that it reports. */
+const SHOW_EVERY_MS = 250;
+
 export interface PagesRunner {
   /** Null unless work is under way. */
   progress: PdfStep | null;
@@ -19,10 +22,13 @@ export function usePagesJob(): PagesRunner {
   const [progress, setProgress] = useState<PdfStep | null>(null);
   const withProgress = useCallback<PagesRunner['withProgress']>(
     async (work) => {
-      setProgress({ waitingFor: 'pages' });
+      let step: PdfStep = { waitingFor: 'pages' };
+      setProgress(step);
+      const showing = setInterval(() => setProgress(step), SHOW_EVERY_MS);
       try {
-        return await work({ store, shop, onStep: setProgress }, { shop, uid, now: new Date().toISOString() });
+        return await work({ store, shop, onStep: (next) => (step = next) }, { shop, uid, now: new Date().toISOString() });
       } finally {
+        clearInterval(showing);
         setProgress(null);
       }
     },

@@ -15,6 +15,8 @@ import { roomTitle } from '@/services/editor/wording';
 import { LineRow } from './LineRow';
 import { RoomHeading } from './RoomHeading';
 
+const MANY_LINES = 40;
+
 function AddButtons({ findProducts }: { findProducts: () => void }): ReactElement {
   const editor = useEditor();
   const reveal = useReveal();
@@ -69,7 +71,7 @@ export function LineList(): ReactElement {
         {outline.map(({ room, ids }) => (
           <View key={room ?? ''} style={styles.flow} {...(hasRooms && { role: 'region', 'aria-label': roomTitle(room) })}>
             {hasRooms && <RoomHeading room={room} onAdd={findProducts} />}
-            {ids.map((id) => drawn.has(id) && <LineRow key={id} id={id} />)}
+            {ids.map((id) => drawn.has(id) && <LineRow key={id} id={id} amongMany={drawn.size > MANY_LINES} />)}
           </View>
         ))}
       </View>

@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { palette, radii, space } from '@/constants/theme';
 import { faultsOf, isAdding } from '@/hooks/editor/editorView';
@@ -9,7 +9,7 @@ import { LineFields } from './LineFields';
 import { lineName, LineSummary } from './LineSummary';
 
 /** A compact line, whose fields come out in place. */
-export const LineRow = memo(function LineRow({ id }: { id: string }): ReactElement | null {
+export const LineRow = memo(function LineRow({ id, amongMany }: { id: string; amongMany: boolean }): ReactElement | null {
   const editor = useEditor();
   const reveal = useReveal();
   const card = useRef<View>(null);
@@ -26,7 +26,12 @@ export const LineRow = memo(function LineRow({ id }: { id: string }): ReactEleme
   };
   const toggle = (): void => editor.show(open ? { openLineId: null } : { openLineId: id, wanted: `${id}.amount` });
   return (
-    <View ref={card} role="group" aria-label={lineName(line)} style={[styles.card, faulty && styles.faulty, open && styles.open]}>
+    <View
+      ref={card}
+      role="group"
+      aria-label={lineName(line)}
+      style={[styles.card, amongMany && !open && styles.unpaintedOffScreen, faulty && styles.faulty, open && styles.open]}
+    >
       <Tappable aria-expanded={open} onPress={toggle} style={styles.summary}>
         <LineSummary line={line} fieldsOut={open} />
       </Tappable>
@@ -47,6 +52,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.card,
   },
+  // Otherwise a browser goes over every row of a long quotation to paint one keystroke.
+  unpaintedOffScreen: Platform.OS === 'web' ? ({ contentVisibility: 'auto', containIntrinsicSize: 'auto 78px' } as object) : {},
   faulty: { borderColor: palette.danger },
   open: { borderColor: palette.accent },
   summary: { padding: 10, borderRadius: radii.card },
