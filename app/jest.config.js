@@ -19,9 +19,7 @@ function project(platform) {
         },
       ],
     },
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@shopify|gifted-charts|'),
-    ),
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(gifted-charts|')),
   };
 }
 

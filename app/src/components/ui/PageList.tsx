@@ -1,13 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { createContext, use, useEffect, useLayoutEffect, useRef, type ReactElement, type RefObject } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 import { sizes, space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { pageColumn } from './Page';
 
 interface PageListProps<T> {
   items: readonly T[];
-  /** Rows are recycled, so they must keep no state of their own. */
+  /** Rows are reused for other items, so they must keep no state of their own. */
   render: (item: T) => ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
@@ -18,18 +17,17 @@ interface PageListProps<T> {
   onEndReached?: () => void;
 }
 
-const NO_ANCHORING = { disabled: true };
-
-const RowCount = createContext<RefObject<number>>({ current: 0 });
-
-// Layout events come late. FlashList throws on one for a row that a search has meanwhile removed.
-function Cell({ index, onLayout, ...view }: ViewProps & { index: number }): ReactElement {
-  const count = use(RowCount);
-  return <View {...view} onLayout={(event) => index < count.current && onLayout?.(event)} />;
+/** Behind another screen on the web every row measures 0, which would lose the list's place. */
+function Cell({ children, style, onLayout }: CellRendererProps<unknown>): ReactElement {
+  return (
+    <View style={style} onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}>
+      {children}
+    </View>
+  );
 }
 
-/** A long list, with room at its end for a Fab. */
-export function PageList<T extends { id: string }>({
+/** A long list, with room at its end for a Fab. Not FlashList: hidden behind another screen on the web, that draws every row. */
+export function PageList<T>({
   items,
   render,
   header,
@@ -40,26 +38,24 @@ export function PageList<T extends { id: string }>({
   onEndReached,
 }: PageListProps<T>): ReactElement {
   const paddingBottom = useBottomInset() + sizes.fab + space.xl;
-  const list = useRef<FlashListRef<T>>(null);
+  const list = useRef<FlatList<T>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topFor]);
-  const count = useRef(0);
-  useLayoutEffect(() => void (count.current = items.length), [items]);
   return (
-    <RowCount value={count}>
-      <FlashList
-        CellRendererComponent={Cell}
-        ref={list}
-        data={items}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <View style={[pageColumn, { paddingBottom: gap }]}>{render(item)}</View>}
-        ListHeaderComponent={<View style={[pageColumn, styles.header]}>{header}</View>}
-        ListFooterComponent={<View style={[pageColumn, { paddingBottom }]}>{footer}</View>}
-        ListEmptyComponent={empty}
-        onEndReached={onEndReached}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={NO_ANCHORING}
-      />
-    </RowCount>
+    <FlatList
+      ref={list}
+      data={items}
+      CellRendererComponent={Cell}
+      // Keyed by place, a new search refills the rows rather than making them anew.
+      keyExtractor={(_item, index) => String(index)}
+      renderItem={({ item }) => <View style={[pageColumn, { paddingBottom: gap }]}>{render(item)}</View>}
+      ListHeaderComponent={<View style={[pageColumn, styles.header]}>{header}</View>}
+      ListFooterComponent={<View style={[pageColumn, { paddingBottom }]}>{footer}</View>}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={10}
+      windowSize={5}
+    />
   );
 }
 
