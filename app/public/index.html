@@ -28,6 +28,11 @@
         background: url('/app/icon-192.png') center / 72px no-repeat;
       }
       /* Text fields draw their own ring, so this must not outrank their style. */
+      /* The navigators hide a screen with display: none, in which its list would measure 0 and lose its place. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       :where(:focus-visible) {
         outline: 2px solid #1d4ed8;
         outline-offset: -2px;

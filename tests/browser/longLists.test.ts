@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { storeProduct } from '../support/editorSteps';
+import { press, storeProduct } from '../support/editorSteps';
 import { signUpOwner } from '../support/server';
 import { setUpShowroom } from '../support/showroom';
 
@@ -26,4 +26,34 @@ test('a search that removes rows before they are measured throws nothing', async
     }
   });
   await expect.poll(() => page.getByRole('button', { name: /Tile \d/ }).count()).toBe(1);
+});
+
+test('a list behind another screen draws no more rows, and is where it was on return', async () => {
+  const owner = await signUpOwner(showroom.server.url);
+  await Promise.all(Array.from({ length: 300 }, (_, n) => storeProduct(owner, { name: `Tile ${100 + n}`, price: 50 })));
+  const page = await showroom.openAs(owner);
+  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  const row = page.getByRole('button', { name: /^Tile 160/ });
+  const drawn = page.locator('button', { hasText: /Tile \d/ });
+  await expect
+    .poll(async () => {
+      await drawn.last().evaluate((last) => last.scrollIntoView());
+      return row.count();
+    })
+    .toBe(1);
+  await row.scrollIntoViewIfNeeded();
+
+  for (const price of [60, 70]) {
+    await row.click();
+    await page.getByRole('button', { name: 'Add to current quotation' }).waitFor();
+    const { items } = await owner.get('/products?limit=1000');
+    await owner.patch(`/products/${items.find(({ name }) => name === 'Tile 160').id}`, { price });
+    await page.getByText(`₹${price}.00 / piece`).filter({ visible: true }).waitFor();
+    await press(page, 'Back');
+    await row.waitFor();
+    const { y } = await row.boundingBox();
+    expect(y).toBeGreaterThan(0);
+    expect(y).toBeLessThan(844);
+    expect(await drawn.count()).toBeLessThan(100);
+  }
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { pageColumn } from './Page';
@@ -17,16 +17,7 @@ interface PageListProps<T> {
   onEndReached?: () => void;
 }
 
-/** Behind another screen on the web every row measures 0, which would lose the list's place. */
-function Cell({ children, style, onLayout }: CellRendererProps<unknown>): ReactElement {
-  return (
-    <View style={style} onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}>
-      {children}
-    </View>
-  );
-}
-
-/** A long list, with room at its end for a Fab. Not FlashList: hidden behind another screen on the web, that draws every row. */
+/** A long list, with room at its end for a Fab. */
 export function PageList<T>({
   items,
   render,
@@ -44,7 +35,6 @@ export function PageList<T>({
     <FlatList
       ref={list}
       data={items}
-      CellRendererComponent={Cell}
       // Keyed by place, a new search refills the rows rather than making them anew.
       keyExtractor={(_item, index) => String(index)}
       renderItem={({ item }) => <View style={[pageColumn, { paddingBottom: gap }]}>{render(item)}</View>}
