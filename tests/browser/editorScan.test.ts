@@ -48,10 +48,14 @@ test('a USB scanner adds lines from any field, opens a line already there, and r
   const page = await showroom.openAs(owner, DESKTOP);
   const scan = (payload: string) => page.keyboard.type(`${payload}\n`);
   await startQuotation(page);
+  const typeOnceFocused = async (name: string, text: string) => {
+    await field(page, name).and(page.locator(':focus')).waitFor();
+    await page.keyboard.type(text);
+  };
   await scan(tile);
-  await page.keyboard.type('100');
+  await typeOnceFocused('Area (sq ft)', '100');
   await scan(tap.toUpperCase());
-  await page.keyboard.type('2');
+  await typeOnceFocused('Quantity', '2');
   await scan(foreign);
   await page.getByText('Not a tag from this shop').waitFor();
   await scan(archived);
