@@ -3,13 +3,14 @@ import type { Product } from '@quotation/domain/records/product';
 import type { Quotation } from '@quotation/domain/records/quotation';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { openTab, printTags, productHeading, sheetLabel } from '../support/catalogueSteps';
-import { field, lineRows, press, storeProduct, textOf } from '../support/editorSteps';
+import { printTags, productHeading, sheetLabel } from '../support/catalogueSteps';
+import { lineRows } from '../support/editorSteps';
 import { PHONE_WITH_CAMERA, setUpFakeCamera } from '../support/fakeCamera';
-import { button, fillIn, seeText } from '../support/officeSteps';
 import { renderPdfPage } from '../support/pdf';
 import { signUpOwner } from '../support/server';
+import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { button, field, fillIn, openTab, press, seeText, textOf } from '../support/steps';
 
 const camera = setUpFakeCamera();
 const showroom = setUpShowroom({ chromiumArgs: camera.chromiumArgs });
@@ -17,7 +18,7 @@ const showroom = setUpShowroom({ chromiumArgs: camera.chromiumArgs });
 /** Prints a tile's tag from a new shop, and holds the printed label up to the camera. */
 async function showPrintedTag() {
   const owner = await signUpOwner(showroom.server.url);
-  const product = await storeProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 });
+  const product = await postProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 });
   const page: Page = await showroom.openAs(owner, PHONE_WITH_CAMERA);
   await openTab(page, 'Catalogue');
   await press(page, /^Carrara Gloss/);

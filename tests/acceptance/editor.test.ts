@@ -1,24 +1,16 @@
 import type { Quotation } from '@quotation/domain/records/quotation';
 import { expect, test } from 'vitest';
-import {
-  addLine,
-  editQuotation,
-  field,
-  lineRows,
-  openTotals,
-  press,
-  startQuotation,
-  storeProduct,
-  textOf,
-} from '../support/editorSteps';
+import { addLine, editQuotation, lineRows, openTotals, startQuotation } from '../support/editorSteps';
 import { signUpOwner } from '../support/server';
+import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { field, press, textOf } from '../support/steps';
 
 const showroom = setUpShowroom();
 
 async function draftWithTile(area: string) {
   const owner = await signUpOwner(showroom.server.url);
-  await storeProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 });
+  await postProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 });
   const page = await showroom.openAs(owner);
   await startQuotation(page);
   await addLine(page, 'Carrara Gloss', area);

@@ -2,18 +2,20 @@ import type { Quotation } from '@quotation/domain/records/quotation';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { addLine, chooseCustomer, press, startQuotation, storeProduct } from '../support/editorSteps';
+import { addLine, chooseCustomer, startQuotation } from '../support/editorSteps';
 import { pdfImages, pdfText, renderPdfPage, scanPdfPage } from '../support/pdf';
-import { downloadBy, plainJpeg } from '../support/quotationSamples';
+import { downloadBy } from '../support/quotationSamples';
 import { signUpOwner } from '../support/server';
+import { plainJpeg, postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { button, press } from '../support/steps';
 
 const showroom = setUpShowroom();
 
 test('check 7: marking a complete draft as sent makes a PDF with the photo and a QR, and Edit is gone', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  const photoPaths = [await owner.upload(await plainJpeg('#c81e1e'))];
-  await storeProduct(owner, { name: 'Carrara Gloss', sku: 'TL-001', price: 50, coverageSqftPerBox: 15, photoPaths });
+  const photoPaths = [await owner.upload(await plainJpeg(600, 600, '#c81e1e'))];
+  await postProduct(owner, { name: 'Carrara Gloss', sku: 'TL-001', price: 50, coverageSqftPerBox: 15, photoPaths });
   await owner.post('/customers', { id: randomUUID(), name: 'Asha Rao', phone: '98765 43210' });
   const page = await showroom.openAs(owner);
   await startQuotation(page);
@@ -47,5 +49,5 @@ test('check 7: marking a complete draft as sent makes a PDF with the photo and a
 
   await page.getByRole('button', { name: 'Share again' }).waitFor();
   expect(await page.getByRole('group', { name: 'Number and status' }).textContent()).toContain('Sent');
-  expect(await page.getByRole('button', { name: 'Edit', exact: true }).count()).toBe(0);
+  expect(await button(page, 'Edit').count()).toBe(0);
 });

@@ -3,23 +3,24 @@ import type { PurchaseOrder } from '@quotation/domain/records/purchaseOrder';
 import type { Quotation } from '@quotation/domain/records/quotation';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { addLine, field, startQuotation, storeProduct } from '../support/editorSteps';
-import { answerDialog, button, fillIn, openFromMore, seeText, visit } from '../support/officeSteps';
+import { addLine, startQuotation } from '../support/editorSteps';
 import { openQuotation, storeDraft, storeSent, TILE_LINE } from '../support/quotationSamples';
 import { addSalesperson, PASSWORD, signUpOwner } from '../support/server';
+import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { answerDialog, button, field, fillIn, openFromMore, openTab, press, seeText, visit } from '../support/steps';
 
 const showroom = setUpShowroom();
 
 test('check 1: a new account creates Test Tiles, and Home shows the empty-shop cards and zero totals', async () => {
   const page = await showroom.open();
-  await button(page, 'Create an account').click();
+  await press(page, 'Create an account');
   await button(page, 'Sign up').waitFor();
   await fillIn(page, { 'E-mail': 'new.owner@example.com', Password: PASSWORD });
-  await button(page, 'Sign up').click();
+  await press(page, 'Sign up');
   expect(await field(page, 'Currency').inputValue()).toBe('INR');
   await fillIn(page, { 'Shop name': 'Test Tiles', 'Default tax': '18' });
-  await button(page, 'Create shop').click();
+  await press(page, 'Create shop');
 
   await page.getByRole('heading', { name: 'Test Tiles' }).waitFor();
   await seeText(page, '₹0.00');
@@ -35,9 +36,9 @@ test('check 9: an accepted quotation makes one open purchase order with the same
   });
   const page = await showroom.openAs(owner);
   await openQuotation(page, quotation);
-  await button(page, 'Accept').click();
+  await press(page, 'Accept');
   await answerDialog(page, 'Mark accepted');
-  await button(page, 'Create purchase order').click();
+  await press(page, 'Create purchase order');
 
   const heading = page.getByRole('group', { name: 'Order number and status' });
   await seeText(heading, 'PO-0001');
@@ -46,7 +47,7 @@ test('check 9: an accepted quotation makes one open purchase order with the same
   const { items } = await owner.get<ChangePage<PurchaseOrder>>('/purchase-orders');
   expect(items).toMatchObject([{ status: 'open', lines: quotation.lines, total: 1180 }]);
 
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   expect(await button(page, 'Create purchase order').isDisabled()).toBe(true);
 });
 
@@ -54,18 +55,18 @@ test('check 11: a salesperson sees neither Staff nor the Analytics setting, and 
   const owner = await signUpOwner(showroom.server.url);
   const sales = await addSalesperson(showroom.server.url, owner);
   await storeSent(owner);
-  await storeProduct(owner, { name: 'Brass Hinge', category: 'hardware', unit: 'piece', price: 120 });
+  await postProduct(owner, { name: 'Brass Hinge', category: 'hardware', unit: 'piece', price: 120 });
   const page = await showroom.openAs(sales);
 
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await button(page, /^Customers/).waitFor();
   expect(await button(page, /^Staff/).count()).toBe(0);
-  await button(page, /^Analytics/).click();
+  await press(page, /^Analytics/);
   // The owner's quotation is not counted, so there is no rate.
   await seeText(page, '–');
   expect(await page.getByRole('radiogroup', { name: 'Whose figures' }).count()).toBe(0);
-  await button(page, 'Back').click();
-  await button(page, /^Settings/).click();
+  await press(page, 'Back');
+  await press(page, /^Settings/);
   await button(page, 'Sign out').waitFor();
   expect(await button(page, /^Shop settings/).count()).toBe(0);
   for (const path of ['staff', 'settings/shop']) {
@@ -77,7 +78,7 @@ test('check 11: a salesperson sees neither Staff nor the Analytics setting, and 
   await visit(page, 'home');
   await startQuotation(page);
   await addLine(page, 'Brass Hinge', '4');
-  await button(page, 'Save draft').click();
+  await press(page, 'Save draft');
   await expect
     .poll(async () => (await owner.get<ChangePage<Quotation>>('/quotations')).items[1])
     .toMatchObject({ number: 'QT-0002', createdBy: sales.uid, lines: [{ nameSnapshot: 'Brass Hinge' }] });

@@ -1,11 +1,12 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { PHONE } from '../support/browser';
-import { seeText } from '../support/officeSteps';
-import { addProduct, appIsKept, goOffline, goOnline, OFFLINE_BANNER } from '../support/offlineSteps';
-import { plainJpeg } from '../support/quotationSamples';
+import { addProduct } from '../support/catalogueSteps';
+import { appIsKept, goOffline, goOnline, OFFLINE_BANNER } from '../support/offlineSteps';
 import { addSalesperson, signUpOwner } from '../support/server';
+import { plainJpeg } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { seeText } from '../support/steps';
 
 const showroom = setUpShowroom();
 const row = (page: Page) => page.getByRole('button', { name: /Carrara Gloss/ });
@@ -22,7 +23,7 @@ test('check 10: a product added offline is visible, and appears on a second devi
   await appIsKept(first);
 
   await goOffline(first);
-  await addProduct(first, { Name: 'Carrara Gloss', Price: '50' }, await plainJpeg('teal'));
+  await addProduct(first, { Name: 'Carrara Gloss', Price: '50' }, await plainJpeg(600, 600, 'teal'));
   await row(first).getByText('Waiting to sync').waitFor();
   await first.reload();
   await seeText(first, OFFLINE_BANNER);

@@ -4,10 +4,9 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { resetLinkFor } from '../../server/src/services/passwordReset';
 import { PHONE } from '../support/browser';
-import { field } from '../support/editorSteps';
-import { answerDialog, button, fillIn, openFromMore, seeText, visit } from '../support/officeSteps';
 import { addSalesperson, apiClient, PASSWORD, signUp, signUpOwner, type TestMember } from '../support/server';
 import { setUpShowroom } from '../support/showroom';
+import { answerDialog, button, field, fillIn, openFromMore, press, seeText, visit } from '../support/steps';
 
 const showroom = setUpShowroom();
 const newOwner = (name = 'Test Tiles') => signUpOwner(showroom.server.url, { name });
@@ -25,7 +24,7 @@ test('signing in marks bad fields, names a wrong password and an unreachable ser
   const owner = await newOwner();
   const page = await showroom.open();
   await fillIn(page, { 'E-mail': 'asha at example' });
-  await button(page, 'Sign in').click();
+  await press(page, 'Sign in');
   await seeText(page, 'E-mail should look like name@example.com');
   await seeText(page, 'Password is required');
   expect(await field(page, 'E-mail').inputValue()).toBe('asha at example');
@@ -39,7 +38,7 @@ test('signing in marks bad fields, names a wrong password and an unreachable ser
   await page.keyboard.press('Enter');
   await seeText(page, "Can't reach server, try again");
   await page.context().setOffline(false);
-  await button(page, 'Sign in').click();
+  await press(page, 'Sign in');
   await landsInShop(page, 'Test Tiles');
 });
 
@@ -52,29 +51,29 @@ test('the owner copies an invite link, its opener lands in the shop, and removal
   await fillIn(owner, { 'E-mail': 'Kiran@Example.com' });
   await owner.keyboard.press('Enter');
   await seeText(owner, /^No e-mail was sent/);
-  await button(owner, 'Copy link').click();
+  await press(owner, 'Copy link');
   await seeText(owner, 'Link copied');
   const copied = await owner.evaluate<string>('navigator.clipboard.readText()');
   await seeText(owner, copied);
-  await button(owner, 'Close').click();
-  await button(owner, 'New link for kiran@example.com').click();
+  await press(owner, 'Close');
+  await press(owner, 'New link for kiran@example.com');
   const link = await owner.getByText(/#token=/).innerText();
   expect(link).not.toBe(copied);
-  await button(owner, 'Close').click();
+  await press(owner, 'Close');
   const row = owner.getByRole('group', { name: 'kiran@example.com' });
   await seeText(row, 'Invited, not joined yet');
 
   const kiran = await showroom.open();
   await kiran.goto(link);
   await fillIn(kiran, { Password: 'short' });
-  await button(kiran, 'Join the shop').click();
+  await press(kiran, 'Join the shop');
   await seeText(kiran, 'Password must have 8 to 200 characters');
   await fillIn(kiran, { Password: PASSWORD });
-  await button(kiran, 'Join the shop').click();
+  await press(kiran, 'Join the shop');
   await landsInShop(kiran, 'Marble House');
   await seeText(row, 'Salesperson');
 
-  await button(owner, 'Remove kiran@example.com').click();
+  await press(owner, 'Remove kiran@example.com');
   await answerDialog(owner, 'Remove');
   await row.waitFor({ state: 'detached' });
   await seeText(kiran, 'You were signed out. Sign in again to carry on.');
@@ -83,7 +82,7 @@ test('the owner copies an invite link, its opener lands in the shop, and removal
   await fillIn(kiran, { Password: PASSWORD });
   await kiran.keyboard.press('Enter');
   await seeText(kiran, 'This link has expired or has already been used. Ask for a new one');
-  await button(kiran, 'Cancel').click();
+  await press(kiran, 'Cancel');
   await button(kiran, 'Sign in').waitFor();
 });
 
@@ -94,7 +93,7 @@ test('an account with no shop joins one by pasting the message that held the lin
   await fillIn(page, { 'E-mail': user.email, Password: PASSWORD });
   await page.keyboard.press('Enter');
   await button(page, 'Create shop').waitFor();
-  await button(page, 'I have an invite link').click();
+  await press(page, 'I have an invite link');
   await fillIn(page, { 'Invite link': `Join Marble House: ${link}`, Password: 'a new password' });
   await page.keyboard.press('Enter');
   await seeText(page, 'This e-mail already has an account. Enter its current password');
@@ -127,7 +126,7 @@ test('reset says when the server sends no mail, and its link sets the password, 
   const { url, backend } = showroom.server;
   const owner = await newOwner();
   const page = await showroom.open();
-  await button(page, 'Forgot your password?').click();
+  await press(page, 'Forgot your password?');
   await button(page, 'Request a link').waitFor();
   await fillIn(page, { 'E-mail': owner.email });
   await page.keyboard.press('Enter');
@@ -136,7 +135,7 @@ test('reset says when the server sends no mail, and its link sets the password, 
   for (const password of ['a fresh start', 'another fresh start']) {
     await page.goto((await resetLinkFor(backend.db, owner.email, url, Date.now()))!);
     await fillIn(page, { 'New password': password });
-    await button(page, 'Set password').click();
+    await press(page, 'Set password');
     await landsInShop(page, 'Test Tiles');
     expect([await signInStatus(owner.email, PASSWORD), await signInStatus(owner.email, password)]).toEqual([401, 200]);
   }
@@ -152,7 +151,7 @@ test('a 403 hides the action and says so', async () => {
   );
   await openFromMore(page, 'Staff');
   await fillIn(page, { 'E-mail': 'someone@example.com' });
-  await button(page, 'Invite').click();
+  await press(page, 'Invite');
   await seeText(page, 'Not allowed for your role');
   expect(await button(page, 'Invite').count()).toBe(0);
 
@@ -166,11 +165,11 @@ test('signing out warns of an unsent change, which is sent after signing in agai
   const owner = await newOwner();
   const page = await showroom.openAs(owner);
   await page.route('**/customers', (route) => route.abort());
-  await button(page, /^Add a customer/).click();
+  await press(page, /^Add a customer/);
   await fillIn(page, { Name: 'Farah Khan' });
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await openFromMore(page, 'Settings');
-  await button(page, 'Sign out').click();
+  await press(page, 'Sign out');
   await seeText(page, /The server does not have 1 change yet/);
   await answerDialog(page, 'Sign out');
   await button(page, 'Sign in').waitFor();
@@ -186,7 +185,7 @@ test("Delete my data erases a salesperson's account, and an owner's only with th
   const sales = await addSalesperson(showroom.server.url, owner);
   async function deleteWith(page: Page, typed: Record<string, string>): Promise<void> {
     await fillIn(page, typed);
-    await button(page, /^Delete my account/).click();
+    await press(page, /^Delete my account/);
     await answerDialog(page, 'Delete for good');
   }
 
@@ -198,7 +197,7 @@ test("Delete my data erases a salesperson's account, and an owner's only with th
 
   const page = await showroom.openAs(owner);
   await openFromMore(page, 'Settings');
-  await button(page, /^Delete my data/).click();
+  await press(page, /^Delete my data/);
   await fillIn(page, { 'Shop name': 'Tiles', Password: PASSWORD });
   await page.keyboard.press('Enter');
   await seeText(page, "Type the shop's name: Rao's Tiles");

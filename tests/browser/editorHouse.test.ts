@@ -4,22 +4,12 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import house from '../cases/house.json';
 import { DESKTOP } from '../support/browser';
-import {
-  field,
-  lineRows,
-  openTotals,
-  pickProduct,
-  press,
-  reloadEditor,
-  sheet,
-  startQuotation,
-  storeHouseProducts,
-  textOf,
-} from '../support/editorSteps';
+import { lineRows, openTotals, pickProduct, reloadEditor, startQuotation, storeHouseProducts } from '../support/editorSteps';
 import { pdfText } from '../support/pdf';
 import { downloadBy } from '../support/quotationSamples';
 import { signUpOwner, type TestMember } from '../support/server';
 import { setUpShowroom } from '../support/showroom';
+import { field, press, sheet, textOf } from '../support/steps';
 
 const showroom = setUpShowroom();
 const { lines } = house.quotation;

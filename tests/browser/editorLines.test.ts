@@ -5,21 +5,18 @@ import { DESKTOP } from '../support/browser';
 import {
   addLine,
   editQuotation,
-  field,
   lineRows,
   openLine,
   openTotals,
   pickProduct,
-  press,
   reloadEditor,
-  sheet,
   startQuotation,
-  storeProduct,
-  textOf,
 } from '../support/editorSteps';
-import { openQuotation, plainJpeg, storeDraft, storeSent, TILE_LINE } from '../support/quotationSamples';
+import { openQuotation, storeDraft, storeSent, TILE_LINE } from '../support/quotationSamples';
 import { signUpOwner } from '../support/server';
+import { plainJpeg, postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { field, press, sheet, textOf } from '../support/steps';
 
 const showroom = setUpShowroom();
 const CARRARA = { name: 'Carrara Gloss', size: '600x1200', price: 50, coverageSqftPerBox: 15.5 };
@@ -30,8 +27,8 @@ const names = (page: Page) => page.getByRole('group').evaluateAll((rows) => rows
 test('what people type is read, and what cannot be read marks its field, withholds the total and stops a save', async () => {
   const owner = await signUpOwner(showroom.server.url, { taxPct: 0 });
   const hinge = 'Hinge 4" <SS> & 5% extra';
-  await storeProduct(owner, { name: hinge, sku: 'H/4"-SS', price: 10 });
-  await storeProduct(owner, { name: 'Loose tile', category: 'tile', unit: 'box', price: 100 });
+  await postProduct(owner, { name: hinge, sku: 'H/4"-SS', price: 10 });
+  await postProduct(owner, { name: 'Loose tile', category: 'tile', unit: 'box', price: 100 });
   const page = await showroom.openAs(owner);
   await startQuotation(page);
   await press(page, 'Add products');
@@ -71,9 +68,12 @@ test('what people type is read, and what cannot be read marks its field, withhol
 
 test('a room is measured, its last box dropped, the line dressed and swapped, and a final price agreed', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  const photoPaths = [await owner.upload(await plainJpeg('ivory')), await owner.upload(await plainJpeg('tan'))];
-  await storeProduct(owner, CARRARA);
-  await storeProduct(owner, { name: 'Oak Plank', price: 800, coverageSqftPerBox: 10, photoPaths });
+  const photoPaths = [
+    await owner.upload(await plainJpeg(600, 600, 'ivory')),
+    await owner.upload(await plainJpeg(600, 600, 'tan')),
+  ];
+  await postProduct(owner, CARRARA);
+  await postProduct(owner, { name: 'Oak Plank', price: 800, coverageSqftPerBox: 10, photoPaths });
   const page = await showroom.openAs(owner);
   await startQuotation(page);
   await pickProduct(page, 'Carrara Gloss');
@@ -166,8 +166,8 @@ test('lines and rooms are removed, brought back, moved and copied', async () => 
 
 test('a duplicate keeps the quoted 500, offers 550 and marks an archived product', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  const dearer = await storeProduct(owner, { ...CARRARA, price: 550 });
-  const gone = await storeProduct(owner, { name: 'Old tap', price: 90, archived: true });
+  const dearer = await postProduct(owner, { ...CARRARA, price: 550 });
+  const gone = await postProduct(owner, { name: 'Old tap', price: 90, archived: true });
   const original = await storeSent(owner, {
     lines: [
       { productId: dearer.id, nameSnapshot: dearer.name, unit: 'box', unitPrice: 500, qty: 10 },
@@ -191,7 +191,7 @@ test('a duplicate keeps the quoted 500, offers 550 and marks an archived product
 
 test('unsaved work outlasts Back, is shared by two tabs, and burns no number', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  await storeProduct(owner, CARRARA);
+  await postProduct(owner, CARRARA);
   const page = await showroom.openAs(owner, DESKTOP);
   const cards = page.getByRole('button', { name: /Unsaved/ });
   await startQuotation(page);

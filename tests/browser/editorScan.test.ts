@@ -2,17 +2,19 @@ import { tagPayload } from '@quotation/domain/qr';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { DESKTOP } from '../support/browser';
-import { field, lineRows, press, sheet, startQuotation, storeProduct, textOf } from '../support/editorSteps';
+import { lineRows, startQuotation } from '../support/editorSteps';
 import { PHONE_WITH_CAMERA, setUpFakeCamera } from '../support/fakeCamera';
 import { signUpOwner } from '../support/server';
+import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { field, press, sheet, textOf } from '../support/steps';
 
 const camera = setUpFakeCamera();
 const showroom = setUpShowroom({ chromiumArgs: camera.chromiumArgs });
 
 async function taggedShop() {
   const owner = await signUpOwner(showroom.server.url);
-  const tag = async (fields) => tagPayload(owner.shopId, { kind: 'product', id: (await storeProduct(owner, fields)).id });
+  const tag = async (fields) => tagPayload(owner.shopId, { kind: 'product', id: (await postProduct(owner, fields)).id });
   return {
     owner,
     tile: await tag({ name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 }),

@@ -1,29 +1,30 @@
 import { expect, test } from 'vitest';
+import { addProduct } from '../support/catalogueSteps';
 import { addLine, chooseCustomer, startQuotation } from '../support/editorSteps';
-import { answerDialog, button, fillIn, seeText } from '../support/officeSteps';
-import { addProduct } from '../support/offlineSteps';
 import { pdfImages, pdfText } from '../support/pdf';
-import { downloadBy, plainJpeg } from '../support/quotationSamples';
+import { downloadBy } from '../support/quotationSamples';
 import { apiClient, PASSWORD } from '../support/server';
+import { plainJpeg } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { answerDialog, button, fillIn, openTab, press, seeText } from '../support/steps';
 
 const showroom = setUpShowroom();
 
 test('a new owner goes from signing up to a delivered order, through the screens alone', async () => {
   const email = 'first.owner@example.com';
   const page = await showroom.open();
-  await button(page, 'Create an account').click();
+  await press(page, 'Create an account');
   await button(page, 'Sign up').waitFor();
   await fillIn(page, { 'E-mail': email, Password: PASSWORD });
-  await button(page, 'Sign up').click();
+  await press(page, 'Sign up');
   await fillIn(page, { 'Shop name': 'Test Tiles', 'Default tax': '18' });
-  await button(page, 'Create shop').click();
+  await press(page, 'Create shop');
 
-  await addProduct(page, { Name: 'Carrara Gloss', Price: '50', 'Coverage per box': '15' }, await plainJpeg('teal'));
-  await page.getByRole('tab', { name: 'Home' }).click();
-  await button(page, /^Add a customer/).click();
+  await addProduct(page, { Name: 'Carrara Gloss', Price: '50', 'Coverage per box': '15' }, await plainJpeg(600, 600, 'teal'));
+  await openTab(page, 'Home');
+  await press(page, /^Add a customer/);
   await fillIn(page, { Name: 'Asha Rao', Phone: '98765 43210' });
-  await button(page, 'Save').click();
+  await press(page, 'Save');
 
   await startQuotation(page);
   await chooseCustomer(page, 'Asha Rao');
@@ -32,11 +33,11 @@ test('a new owner goes from signing up to a delivered order, through the screens
   for (const words of ['Test Tiles', 'Asha Rao', '100 sq ft → 7 boxes', 'Total ₹413.00']) expect(pdfText(pdf)).toContain(words);
   expect(pdfImages(pdf)).toHaveLength(1);
 
-  await button(page, 'Accept').click();
+  await press(page, 'Accept');
   await answerDialog(page, 'Mark accepted');
-  await button(page, 'Create purchase order').click();
+  await press(page, 'Create purchase order');
   for (const [step, status] of Object.entries({ 'Confirm order': 'Confirmed', 'Mark delivered': 'Delivered' })) {
-    await button(page, step).click();
+    await press(page, step);
     await answerDialog(page, step);
     await seeText(page.getByRole('group', { name: 'Order number and status' }), status);
   }

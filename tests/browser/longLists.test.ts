@@ -1,15 +1,16 @@
 import { expect, test } from 'vitest';
-import { press, storeProduct } from '../support/editorSteps';
 import { signUpOwner } from '../support/server';
+import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { openTab, press } from '../support/steps';
 
 const showroom = setUpShowroom();
 
 test('a search that removes rows before they are measured throws nothing', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  for (let n = 0; n < 30; n++) await storeProduct(owner, { name: `Tile ${n}`, sku: `T${n}`, price: 50 });
+  for (let n = 0; n < 30; n++) await postProduct(owner, { name: `Tile ${n}`, sku: `T${n}`, price: 50 });
   const page = await showroom.openAs(owner);
-  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await openTab(page, 'Catalogue');
   await page.getByRole('textbox').fill('tile 29');
 
   // The list fills, and narrows again between the browser's measuring its rows and their layout events.
@@ -30,9 +31,9 @@ test('a search that removes rows before they are measured throws nothing', async
 
 test('a list behind another screen draws no more rows, and is where it was on return', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  await Promise.all(Array.from({ length: 300 }, (_, n) => storeProduct(owner, { name: `Tile ${100 + n}`, price: 50 })));
+  await Promise.all(Array.from({ length: 300 }, (_, n) => postProduct(owner, { name: `Tile ${100 + n}`, price: 50 })));
   const page = await showroom.openAs(owner);
-  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await openTab(page, 'Catalogue');
   const row = page.getByRole('button', { name: /^Tile 160/ });
   const drawn = page.locator('button', { hasText: /Tile \d/ });
   await expect

@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { DESKTOP } from '../support/browser';
-import { addLine, chooseCustomer, startQuotation, storeProduct } from '../support/editorSteps';
-import { button, fillIn, seeText, visit } from '../support/officeSteps';
+import { addLine, chooseCustomer, startQuotation } from '../support/editorSteps';
 import { downloadBy, storeSent } from '../support/quotationSamples';
 import { signUpOwner } from '../support/server';
+import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { fillIn, press, seeText, visit } from '../support/steps';
 
 const showroom = setUpShowroom();
 
@@ -17,7 +18,7 @@ test('a link opened while signed out opens after signing in, with Home behind it
   await page.keyboard.press('Enter');
   await seeText(page.getByRole('group', { name: 'Number and status' }), 'QT-0001');
   expect(page.url()).toContain(id);
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   await page.waitForURL(/\/app\/home$/);
 });
 
@@ -33,8 +34,8 @@ test("the browser's Back takes a question away with its screen, unanswered", asy
   const owner = await signUpOwner(showroom.server.url);
   const { id } = await storeSent(owner);
   const page = await showroom.openAs(owner);
-  await button(page, /^QT-0001/).click();
-  await button(page, 'Accept').click();
+  await press(page, /^QT-0001/);
+  await press(page, 'Accept');
   await seeText(page, 'Accept this quotation?');
   await page.goBack();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
@@ -44,7 +45,7 @@ test("the browser's Back takes a question away with its screen, unanswered", asy
 test('a first PDF whose code cannot be fetched asks for a connection, and a second try sends it', async () => {
   const owner = await signUpOwner(showroom.server.url);
   await storeSent(owner);
-  await storeProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 });
+  await postProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 });
   const page = await showroom.open({ viewport: { width: 320, height: 640 } });
   await page.route(/\/(writePdf|templates)-/, (route) => route.abort());
   await fillIn(page, { 'E-mail': owner.email, Password: owner.password });
@@ -52,7 +53,7 @@ test('a first PDF whose code cannot be fetched asks for a connection, and a seco
   await startQuotation(page);
   await chooseCustomer(page, 'Asha Rao');
   await addLine(page, 'Carrara Gloss', '100');
-  await button(page, 'Mark sent').click();
+  await press(page, 'Mark sent');
   const { x, width } = (await page.getByText(/needs a connection to make its first one/).boundingBox())!;
   expect([x > 0, x + width < 320]).toEqual([true, true]);
   await page.unrouteAll();

@@ -4,11 +4,12 @@ import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { buildServiceWorker } from '../../scripts/buildServiceWorker';
 import { PHONE, WEB_DIR } from '../support/browser';
-import { addLine, editorIsOpen, lineRows, press, startQuotation } from '../support/editorSteps';
-import { seeText } from '../support/officeSteps';
-import { addProduct, appIsKept } from '../support/offlineSteps';
+import { addProduct } from '../support/catalogueSteps';
+import { addLine, editorIsOpen, lineRows, startQuotation } from '../support/editorSteps';
+import { appIsKept } from '../support/offlineSteps';
 import { signUpOwner } from '../support/server';
 import { setUpShowroom } from '../support/showroom';
+import { openTab, press, seeText } from '../support/steps';
 
 const SCRIPTS = '_expo/static/js/web';
 const webDir = mkdtempSync(join(tmpdir(), 'quotation-web-'));
@@ -37,7 +38,7 @@ test('a new version takes over with the queue and the working copy intact, and t
   await appIsKept(page);
   await page.context().route('**/products', (route) => route.abort());
   await addProduct(page, { Name: 'Carrara Gloss', Price: '50', 'Coverage per box': '15' });
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await startQuotation(page);
   await addLine(page, 'Carrara Gloss', '100');
 

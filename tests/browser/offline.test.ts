@@ -2,22 +2,15 @@ import type { Quotation } from '@quotation/domain/records/quotation';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { PHONE, signIn } from '../support/browser';
-import {
-  addLine,
-  chooseCustomer,
-  editorIsOpen,
-  field,
-  openLine,
-  press,
-  startQuotation,
-  storeProduct,
-} from '../support/editorSteps';
-import { answerDialog, fillIn, openFromMore, seeText } from '../support/officeSteps';
-import { addProduct, appIsKept, goOffline, goOnline, OFFLINE_BANNER } from '../support/offlineSteps';
+import { addProduct } from '../support/catalogueSteps';
+import { addLine, chooseCustomer, editorIsOpen, openLine, startQuotation } from '../support/editorSteps';
+import { appIsKept, goOffline, goOnline, OFFLINE_BANNER } from '../support/offlineSteps';
 import { pdfImages, pdfText } from '../support/pdf';
-import { downloadBy, openQuotation, plainJpeg, storeDraft } from '../support/quotationSamples';
+import { downloadBy, openQuotation, storeDraft } from '../support/quotationSamples';
 import { signUpOwner, type TestMember } from '../support/server';
+import { plainJpeg, postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { answerDialog, field, fillIn, openFromMore, openTab, press, seeText } from '../support/steps';
 
 const showroom = setUpShowroom();
 const stored = async (member: TestMember) => (await member.get<{ items: Quotation[] }>('/quotations')).items;
@@ -36,8 +29,8 @@ function onDisk(page: Page): Promise<string> {
 
 test('with no network from the start, a picture quotation is sent, and two tabs then store it once', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  const photo = await owner.upload(await plainJpeg('teal'));
-  await storeProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15, photoPaths: [photo] });
+  const photo = await owner.upload(await plainJpeg(600, 600, 'teal'));
+  await postProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15, photoPaths: [photo] });
   await storeDraft(owner, {}, { name: 'પટેલ' });
   const page = await showroom.openAs(owner, { ...PHONE, serviceWorkers: 'allow' });
   await appIsKept(page);
@@ -67,7 +60,7 @@ test("a SKU that was taken meanwhile shows the server's message, and changing it
   const page = await showroom.openAs(owner);
   await goOffline(page);
   await addProduct(page, { Name: 'Statuario', Price: '70', SKU: 'cr-60' });
-  await storeProduct(owner, { name: 'Carrara', price: 50, sku: 'CR-60' });
+  await postProduct(owner, { name: 'Carrara', price: 50, sku: 'CR-60' });
   await goOnline(page);
   await review(page);
   await seeText(page, 'Not synced: SKU CR-60 is already used by Carrara');
@@ -103,7 +96,7 @@ test('the later of two edits to one draft is kept as a copy', async () => {
 
 test("signing out closes every tab, and a second shop's user sees nothing of the first, whose unsent product survives", async () => {
   const owner = await signUpOwner(showroom.server.url);
-  await storeProduct(owner, { name: 'Carrara', price: 50, photoPaths: [await owner.upload(await plainJpeg('teal'))] });
+  await postProduct(owner, { name: 'Carrara', price: 50, photoPaths: [await owner.upload(await plainJpeg(600, 600, 'teal'))] });
   const page = await showroom.openAs(owner);
   await expect.poll(() => onDisk(page)).toContain('thumb-');
   const other = await page.context().newPage();
@@ -125,7 +118,7 @@ test("signing out closes every tab, and a second shop's user sees nothing of the
   const stranger = await signUpOwner(showroom.server.url, { name: 'Other Tiles' });
   await signIn(page, showroom.server.url, stranger);
   await seeText(other, 'Other Tiles');
-  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await openTab(page, 'Catalogue');
   expect([await page.getByText(/Carrara|Statuario/).count(), await stranger.get('/products')]).toMatchObject([0, { items: [] }]);
 
   await signOut({ warned: false });
@@ -135,7 +128,7 @@ test("signing out closes every tab, and a second shop's user sees nothing of the
 
 test('a first sync that cannot finish says so and can be skipped, and a call that hangs counts as offline', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  await storeProduct(owner, { name: 'Carrara', price: 50 });
+  await postProduct(owner, { name: 'Carrara', price: 50 });
   const page = await showroom.open();
   // The first call is never answered, and later ones are refused at once.
   let calls = 0;
@@ -148,6 +141,6 @@ test('a first sync that cannot finish says so and can be skipped, and a call tha
   await press(page, 'Start with what is here');
   await seeText(page, OFFLINE_BANNER);
   await page.unrouteAll();
-  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await openTab(page, 'Catalogue');
   await seeText(page, 'Carrara');
 });

@@ -4,10 +4,9 @@ import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { choosePhotos, startProduct } from '../support/catalogueSteps';
-import { field, press } from '../support/editorSteps';
-import { button, fillIn, seeText } from '../support/officeSteps';
 import { signUpOwner, type TestMember } from '../support/server';
 import { setUpShowroom } from '../support/showroom';
+import { button, field, fillIn, press, seeText } from '../support/steps';
 
 const showroom = setUpShowroom();
 

@@ -9,7 +9,8 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import type { Printable } from '@/services/documents/quotation/printable';
 import { quotationHtml } from '@/services/documents/quotation/quotationHtml';
 import { launchChromium } from '../support/browser';
-import { plainJpeg, TILE_LINE } from '../support/quotationSamples';
+import { TILE_LINE } from '../support/quotationSamples';
+import { plainJpeg } from '../support/shopSamples';
 
 // The phone's HTML, made with nothing to measure it, and then laid out by a real engine.
 
@@ -28,7 +29,7 @@ let photos: Map<string, string>;
 beforeAll(async () => {
   browser = await launchChromium();
   page = await browser.newPage();
-  photos = new Map([['wide.jpg', (await plainJpeg('tan', 400, 100)).toString('base64')]]);
+  photos = new Map([['wide.jpg', (await plainJpeg(400, 100, 'tan')).toString('base64')]]);
 });
 afterAll(() => browser.close());
 

@@ -16,8 +16,9 @@ import {
   renderPdfPage,
   scanPdfPage,
 } from '../support/pdf';
-import { downloadBy, openQuotation, plainJpeg, storeSent, TILE_LINE } from '../support/quotationSamples';
+import { downloadBy, openQuotation, storeSent, TILE_LINE } from '../support/quotationSamples';
 import { signUpOwner } from '../support/server';
+import { plainJpeg } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
 
 const showroom = setUpShowroom();
@@ -46,8 +47,8 @@ test('the house: the web PDF and the print of the phone’s HTML have the same p
     taxId: '24ABCDE1234F1Z5',
     terms: 'Half in advance.',
   });
-  await owner.patch(`/shops/${owner.shopId}`, { logoPath: await owner.upload(await plainJpeg('navy', 600, 300)) });
-  const photoPath = await owner.upload(await plainJpeg('sienna'));
+  await owner.patch(`/shops/${owner.shopId}`, { logoPath: await owner.upload(await plainJpeg(600, 300, 'navy')) });
+  const photoPath = await owner.upload(await plainJpeg(600, 600, 'sienna'));
   const lines = (house.quotation.lines as LineInput[]).map((line, index) => ({
     ...line,
     photoPath,
@@ -140,7 +141,7 @@ test('figures: the discount on its row, lakhs in regular and bold, totals in wor
 
 test('1, 12, 40 and 200 lines with a long name and long notes: A4, whole rows, repeated headings, totals together', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  const photoPath = await owner.upload(await plainJpeg('teal'));
+  const photoPath = await owner.upload(await plainJpeg(600, 600, 'teal'));
   const page = await showroom.openAs(owner);
   const longName = Array.from({ length: 25 }, (_, index) => `name${index}`.padEnd(7, 'n')).join(' ') + 'n';
   const notes = Array.from({ length: 400 }, (_, index) => `note${index}`.padEnd(9, 'n')).join(' ') + 'n';
@@ -235,7 +236,7 @@ test('Indian scripts are shaped as the browser shapes them and can be copied, an
 test('a sent quotation and its PDF stay as they were when the product, the customer and the shop change', async () => {
   const owner = await signUpOwner(showroom.server.url, { terms: 'Half in advance.' });
   const [photoPath, otherPhoto] = await Promise.all(
-    ['sienna', 'navy'].map(async (colour) => owner.upload(await plainJpeg(colour))),
+    ['sienna', 'navy'].map(async (colour) => owner.upload(await plainJpeg(600, 600, colour))),
   );
   const productId = randomUUID();
   await owner.post('/products', { id: productId, name: 'Carrara Gloss', price: 50, photoPaths: [photoPath] });

@@ -3,14 +3,16 @@ import type { Quotation } from '@quotation/domain/records/quotation';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { PHONE } from '../support/browser';
-import { addLine, chooseCustomer, editQuotation, field, press, startQuotation, storeProduct } from '../support/editorSteps';
+import { addLine, chooseCustomer, editQuotation, startQuotation } from '../support/editorSteps';
 import { pdfImages, pdfText, scanPdfPage } from '../support/pdf';
-import { downloadBy, openQuotation, plainJpeg, storeDraft, storeSent, TILE_LINE } from '../support/quotationSamples';
+import { downloadBy, openQuotation, storeDraft, storeSent, TILE_LINE } from '../support/quotationSamples';
 import { signUpOwner, type TestMember } from '../support/server';
+import { plainJpeg, postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { field, press } from '../support/steps';
 
 const showroom = setUpShowroom();
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string) => button(page, name);
 const heading = (page: Page) => page.getByRole('group', { name: 'Number and status' });
 const stored = (member: TestMember, { id }: { id: string }) => member.get<Quotation>(`/quotations/${id}`);
 
@@ -61,7 +63,7 @@ test('when making the PDF outlasts the tap, one more tap shares it, even after t
 test('a PDF that cannot be made leaves a draft with the latest edits, and a second try sends it', async () => {
   const owner = await signUpOwner(showroom.server.url);
   const draft = await storeDraft(owner, {}, { name: 'પટેલ' });
-  await storeProduct(owner, { name: 'Basin tap', price: 900 });
+  await postProduct(owner, { name: 'Basin tap', price: 900 });
   const page = await showroom.openAs(owner);
   await page.route(/NotoSans|writePdf/, (route) => route.abort());
   await editQuotation(page, draft);
@@ -78,7 +80,7 @@ test('a PDF that cannot be made leaves a draft with the latest edits, and a seco
 
 test('a photo queued on the device and one on the server are printed, and one that never loads gets a placeholder', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  const [onServer, stuck] = [await owner.upload(await plainJpeg('teal')), `${randomUUID()}.jpg`];
+  const [onServer, stuck] = [await owner.upload(await plainJpeg(600, 600, 'teal')), `${randomUUID()}.jpg`];
   const draft = await storeDraft(owner, { lines: [onServer, stuck].map((photoPath) => ({ ...TILE_LINE, photoPath })) });
   const page = await showroom.openAs(owner);
   await page.route('**/media', (route) => route.fulfill({ status: 503, json: { code: 'away', message: 'Later' } }));
@@ -87,7 +89,7 @@ test('a photo queued on the device and one on the server are printed, and one th
   await field(page, 'Name').fill('Queued Onyx');
   await field(page, 'Price').fill('10');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose photo')]);
-  await chooser.setFiles({ name: 'onyx.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg('sienna', 800, 400) });
+  await chooser.setFiles({ name: 'onyx.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg(800, 400, 'sienna') });
   await page.getByRole('button', { name: /^Remove / }).waitFor();
   await press(page, 'Save product');
   await page.getByText('Product saved').waitFor();
@@ -102,7 +104,7 @@ test('a photo queued on the device and one on the server are printed, and one th
 
 test('with no network the PDF says "Pending number", and its reference and QR hold once the number comes', async () => {
   const owner = await signUpOwner(showroom.server.url);
-  await storeProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 });
+  await postProduct(owner, { name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 });
   await owner.post('/customers', { id: randomUUID(), name: 'श्री टाइल्स' });
   const page = await showroom.openAs(owner, { ...PHONE, serviceWorkers: 'allow' });
   await page.evaluate(async () => void (await navigator.serviceWorker.ready));

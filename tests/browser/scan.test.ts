@@ -2,13 +2,13 @@ import { tagPayload } from '@quotation/domain/qr';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { PHONE } from '../support/browser';
-import { openTab, productHeading } from '../support/catalogueSteps';
-import { press, storeProduct } from '../support/editorSteps';
+import { productHeading } from '../support/catalogueSteps';
 import { PHONE_WITH_CAMERA, setUpFakeCamera } from '../support/fakeCamera';
-import { seeText } from '../support/officeSteps';
 import { storeSent } from '../support/quotationSamples';
 import { signUpOwner } from '../support/server';
+import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { openTab, press, seeText } from '../support/steps';
 
 const camera = setUpFakeCamera();
 const showroom = setUpShowroom({ chromiumArgs: camera.chromiumArgs });
@@ -16,7 +16,7 @@ const showroom = setUpShowroom({ chromiumArgs: camera.chromiumArgs });
 async function shopWithTags() {
   const owner = await signUpOwner(showroom.server.url);
   const tagOf = async (name: string) =>
-    tagPayload(owner.shopId, { kind: 'product', id: (await storeProduct(owner, { name, price: 50 })).id });
+    tagPayload(owner.shopId, { kind: 'product', id: (await postProduct(owner, { name, price: 50 })).id });
   return { owner, a: await tagOf('Tile A'), b: await tagOf('Tile B') };
 }
 

@@ -3,12 +3,12 @@ import type { Product } from '@quotation/domain/records/product';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { openTab, printTags, sheetLabel } from '../support/catalogueSteps';
-import { field, press, storeProduct, textOf } from '../support/editorSteps';
-import { button } from '../support/officeSteps';
+import { printTags, sheetLabel } from '../support/catalogueSteps';
 import { pdfPageSizes, pdfWords, renderPdfPage, type PdfWord, type Region } from '../support/pdf';
 import { signUpOwner } from '../support/server';
+import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
+import { button, field, openTab, press, textOf } from '../support/steps';
 
 const showroom = setUpShowroom();
 /** That of a thermal label printer, and coarser than any office printer. */
@@ -22,7 +22,7 @@ const LONG = {
 
 async function openTags(fields: Partial<Product>[]) {
   const owner = await signUpOwner(showroom.server.url);
-  const products = await Promise.all(fields.map((product) => storeProduct(owner, product)));
+  const products = await Promise.all(fields.map((product) => postProduct(owner, product)));
   const page = await showroom.openAs(owner);
   await openTab(page, 'Catalogue');
   const payloads = products.map(({ id }) => tagPayload(owner.shopId, { kind: 'product', id }));

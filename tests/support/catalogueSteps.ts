@@ -1,12 +1,8 @@
 import type { Locator, Page } from 'playwright-core';
-import { press } from './editorSteps';
+import { button, fillIn, openTab, press } from './steps';
 import type { Region } from './pdf';
 
 const POINTS_PER_MM = 72 / 25.4;
-
-export function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
-}
 
 export async function startProduct(page: Page): Promise<void> {
   await openTab(page, 'Catalogue');
@@ -18,6 +14,18 @@ export async function choosePhotos(page: Page, files: Record<string, Buffer>): P
   await press(page, 'Choose photo');
   const mimeType = (name: string): string => (name.endsWith('.txt') ? 'text/plain' : `image/${name.split('.')[1]}`);
   await (await chooser).setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: mimeType(name) })));
+}
+
+/** From a tab. Ends on the catalogue. */
+export async function addProduct(page: Page, typed: Record<string, string>, jpeg?: Buffer): Promise<void> {
+  await startProduct(page);
+  await fillIn(page, typed);
+  if (jpeg) {
+    await choosePhotos(page, { 'tile.jpeg': jpeg });
+    await button(page, /^Remove /).waitFor();
+  }
+  await press(page, 'Save product');
+  await page.getByRole('tab', { name: 'Catalogue' }).waitFor();
 }
 
 export function productHeading(page: Page, name: string): Locator {

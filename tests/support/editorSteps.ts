@@ -1,20 +1,11 @@
 import type { Product } from '@quotation/domain/records/product';
-import { randomUUID } from 'node:crypto';
 import type { Dialog, Locator, Page } from 'playwright-core';
 import house from '../cases/house.json';
 import type { TestMember } from './server';
+import { postProduct } from './shopSamples';
+import { button, field, press, sheet, visit } from './steps';
 
-export const press = (within: Page | Locator, name: string | RegExp): Promise<void> =>
-  within.getByRole('button', { name, exact: true }).click();
-export const field = (within: Page | Locator, name: string | RegExp): Locator =>
-  within.getByRole('textbox', { name, exact: true });
-export const sheet = (page: Page): Locator => page.getByRole('dialog');
-
-const isWide = (page: Page): boolean => page.viewportSize()!.width >= 1024;
-
-export function storeProduct(member: TestMember, fields: Partial<Product>): Promise<Product> {
-  return member.post('/products', { id: randomUUID(), ...fields });
-}
+export const isWide = (page: Page): boolean => page.viewportSize()!.width >= 1024;
 
 /** The catalogue behind the house. Its transport is a custom line. */
 export async function storeHouseProducts(member: TestMember): Promise<Product[]> {
@@ -22,23 +13,23 @@ export async function storeHouseProducts(member: TestMember): Promise<Product[]>
   lines.delete('Transport');
   return Promise.all(
     [...lines.values()].map(({ nameSnapshot: name, unitPrice: price, unit, coverageSqftPerBox, priceIncludesTax }) =>
-      storeProduct(member, { name, price, unit: unit as Product['unit'], coverageSqftPerBox, priceIncludesTax }),
+      postProduct(member, { name, price, unit: unit as Product['unit'], coverageSqftPerBox, priceIncludesTax }),
     ),
   );
 }
 
 export function editorIsOpen(page: Page): Promise<void> {
-  return page.getByRole('button', { name: 'Add products', exact: true }).waitFor();
+  return button(page, 'Add products').waitFor();
 }
 
 /** From Home or the Quotations list. */
 export async function startQuotation(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'New quotation', exact: true }).first().click();
+  await button(page, 'New quotation').first().click();
   await editorIsOpen(page);
 }
 
 export async function editQuotation(page: Page, { id }: { id: string }): Promise<void> {
-  await page.goto(new URL(`/app/editor/${id}`, page.url()).href);
+  await visit(page, `editor/${id}`);
   await editorIsOpen(page);
 }
 
@@ -99,12 +90,4 @@ export async function openLine(page: Page, name: string): Promise<Locator> {
 export async function openTotals(page: Page): Promise<Locator> {
   if (!isWide(page)) await press(page, /Discount & totals/);
   return page.getByRole('group', { name: 'Totals' });
-}
-
-/** An element's text on one line. */
-export async function textOf(element: Locator): Promise<string> {
-  return (await element.innerText())
-    .replace(/[\uE000-\uF8FF]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
 }

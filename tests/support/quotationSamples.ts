@@ -5,8 +5,8 @@ import type { QuotationPatch } from '@quotation/domain/schemas/quotation';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
-import sharp from 'sharp';
 import type { TestMember } from './server';
+import { press, visit } from './steps';
 
 /** Seven boxes at 50. */
 export const TILE_LINE: LineInput = {
@@ -16,12 +16,6 @@ export const TILE_LINE: LineInput = {
   coverageSqftPerBox: 15,
   areaSqft: 100,
 };
-
-export function plainJpeg(colour: string, width: number = 600, height: number = 600): Promise<Buffer> {
-  return sharp({ create: { width, height, channels: 3, background: colour } })
-    .jpeg()
-    .toBuffer();
-}
 
 /** A draft on the server, for a new customer. */
 export async function storeDraft(
@@ -40,15 +34,12 @@ export async function storeSent(member: TestMember, content?: QuotationPatch, cu
 }
 
 export async function openQuotation(page: Page, { id }: { id: string }): Promise<void> {
-  await page.goto(new URL(`/app/quotations/${id}`, page.url()).href);
+  await visit(page, `quotations/${id}`);
   await page.getByRole('group', { name: 'Number and status' }).waitFor();
 }
 
 /** Presses a button, and gives the file that the browser downloads. */
-export async function downloadBy(page: Page, button: string): Promise<{ name: string; pdf: Buffer }> {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: button, exact: true }).click(),
-  ]);
+export async function downloadBy(page: Page, name: string): Promise<{ name: string; pdf: Buffer }> {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
   return { name: download.suggestedFilename(), pdf: await readFile(await download.path()) };
 }

@@ -3,8 +3,9 @@ import type { Page } from 'playwright-core';
 import type { DemoShop } from '../../server/src/standIn/demoShop';
 import type { StandIn } from '../../server/src/standIn/startStandIn';
 import { signIn } from './browser';
-import { editorIsOpen, field, openLine, openTotals, pickProduct, press, sheet, startQuotation } from './editorSteps';
+import { editorIsOpen, isWide, openLine, openTotals, pickProduct, startQuotation } from './editorSteps';
 import { apiClient, signUp } from './server';
+import { field, openTab, press, sheet } from './steps';
 
 type Stop = (name: string) => Promise<void>;
 
@@ -28,7 +29,7 @@ async function tourAccounts(page: Page, { url }: StandIn, stop: Stop): Promise<v
   await field(page, 'Shop name').fill('Test Tiles');
   await press(page, 'Create shop');
   for (const tab of ['Home', 'Catalogue', 'Quotations']) {
-    await page.getByRole('tab', { name: tab }).click();
+    await openTab(page, tab);
     await stop(`empty-${tab.toLowerCase()}`);
   }
   await page.goto(`${url}/app/settings`);
@@ -37,7 +38,7 @@ async function tourAccounts(page: Page, { url }: StandIn, stop: Stop): Promise<v
 }
 
 async function tourEditor(page: Page, { url }: StandIn, { flat }: DemoShop, stop: Stop): Promise<void> {
-  const wide = page.viewportSize()!.width >= 1024;
+  const wide = isWide(page);
   const closeSheet = (): Promise<void> => press(sheet(page), 'Close');
   await page.goto(`${url}/app/home`);
   await startQuotation(page);
