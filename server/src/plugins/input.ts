@@ -1,7 +1,7 @@
 import { invalid } from '@quotation/domain/errors';
 import { refusalOf } from '@quotation/domain/schemas/parse';
 import type { FastifyInstance } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { notFound } from '../services/refusals';
 
 const UTF8 = new TextDecoder('utf-8', { fatal: true });
@@ -31,11 +31,14 @@ export function readInput(app: FastifyInstance): void {
     },
   );
 
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (data: unknown) => {
-    if (typeof data !== 'object' || !data || Array.isArray(data))
-      return { error: invalid(undefined, 'The request body must be a JSON object') };
-    const result = schema.safeParse(data);
-    if (result.success) return { value: result.data };
-    return { error: httpPart === 'params' ? notFound() : refusalOf(result.error) };
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => {
+    let compiled: z.ZodType | undefined;
+    return (data: unknown) => {
+      if (typeof data !== 'object' || !data || Array.isArray(data))
+        return { error: invalid(undefined, 'The request body must be a JSON object') };
+      const result = (compiled ??= z.compile(schema)).safeParse(data);
+      if (result.success) return { value: result.data };
+      return { error: httpPart === 'params' ? notFound() : refusalOf(result.error) };
+    };
   });
 }

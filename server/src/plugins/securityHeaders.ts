@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { Refusal } from '../services/refusals';
 
 const SELF = "'self'";
@@ -24,10 +24,12 @@ const directives = {
 };
 
 export function setSecurityHeaders(app: FastifyInstance, overTls: boolean): void {
-  app.register(helmet, {
+  // Fastify's own plugin would build this again for each request.
+  const addHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives },
     strictTransportSecurity: overTls && { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) => addHeaders(request.raw, reply.raw, () => done()));
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('permissions-policy', 'camera=(self), microphone=(), geolocation=()');
     // A proxy that also passes plain HTTP on must not put the API there.
