@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { warnBeforeUnload } from '@/platform/unload';
 import { askToConfirm } from '@/services/prompts';
 
-export function askBeforeLosingText(leave: () => void): void {
+function askBeforeLosingText(leave: () => void): void {
   void askToConfirm({
     title: 'Leave without saving?',
     message: 'What you typed here will be lost.',
@@ -12,6 +12,11 @@ export function askBeforeLosingText(leave: () => void): void {
     danger: true,
     onConfirm: leave,
   });
+}
+
+/** For a sheet that holds a form. */
+export function guardedClose({ dirty }: { dirty: boolean }, close: () => void): () => void {
+  return () => (dirty ? askBeforeLosingText(close) : close());
 }
 
 /** Asks before a screen with unsaved typing is left. Navigating from within the form's own save passes, since it is busy then. */

@@ -8,6 +8,7 @@ import type { StackRoutes } from '@/constants/routes';
 import { palette } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSession } from '@/hooks/useSession';
+import { browserHabits } from '@/platform/browserHabits';
 import { declineScreenQuestions } from '@/services/prompts';
 import { fetchLaterScreens } from './fetchedLater';
 import { linksFor, takeWaitingLink } from './links';
@@ -42,15 +43,19 @@ export function AppScreens(): ReactElement {
     return () => clearTimeout(timer);
   }, [starting]);
 
+  useEffect(() => browserHabits.dropStrayTaps(), []);
+
   if (starting) return <FirstSync />;
 
   const onArrival = (): void => {
     const linked = inShop && takeWaitingLink();
     if (linked) navigation.resetRoot(linked);
     const screen = navigation.getCurrentRoute();
-    if (screen?.key !== screenKey.current) declineScreenQuestions();
-    screenKey.current = screen?.key;
-    setTab(tabOf(screen?.name));
+    if (!screen || screen.key === screenKey.current) return;
+    screenKey.current = screen.key;
+    declineScreenQuestions();
+    browserHabits.keepFocus(screen.key);
+    setTab(tabOf(screen.name));
   };
   return (
     <NavigationContainer

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { NumberField } from '@/components/ui/TextField';
 import { changedOnly } from '@/hooks/changedOnly';
 import { useForm } from '@/hooks/useForm';
-import { askBeforeLosingText } from '@/hooks/useLeaveGuard';
+import { guardedClose } from '@/hooks/useLeaveGuard';
 import { useShop } from '@/hooks/useShop';
 import { useShopStore } from '@/hooks/useShopStore';
 
@@ -32,7 +32,7 @@ export function AdvanceSheet({ order, onClose }: { order: PurchaseOrder; onClose
   return (
     <Sheet
       title="Advance and delivery"
-      onClose={() => (form.dirty ? askBeforeLosingText(onClose) : onClose())}
+      onClose={guardedClose(form, onClose)}
       footer={<Button title="Save" busy={form.busy} onPress={save} />}
     >
       <NumberField

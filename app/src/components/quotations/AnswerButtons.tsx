@@ -8,6 +8,7 @@ import { HStack } from '@/components/ui/Stacks';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
+import { guardedClose } from '@/hooks/useLeaveGuard';
 import { useQuotationParties } from '@/hooks/useQuotationParties';
 import { useShopStore } from '@/hooks/useShopStore';
 import { askToConfirm } from '@/services/prompts';
@@ -21,7 +22,7 @@ function RejectSheet({ id, onClose }: { id: string; onClose: () => void }): Reac
     <Sheet
       title="Reject this quotation?"
       subtitle="This cannot be undone, but it can be duplicated."
-      onClose={onClose}
+      onClose={guardedClose(form, onClose)}
       footer={<Button kind="danger" title="Mark rejected" busy={form.busy} onPress={reject} />}
     >
       <TextField multiline label="Reason" hint="Optional. Only the shop sees it." {...form.text('reason')} />

@@ -1,20 +1,14 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { palette, radii, space } from '@/constants/theme';
 import type { OpenQuestion } from '@/services/prompts';
 import { Button } from './Button';
-import { Overlay } from './Overlay';
+import { Overlay, type OverlayProps } from './Overlay';
 import { HStack, VStack } from './Stacks';
 import { Txt } from './Txt';
 
-interface LayerProps {
-  'aria-label': string;
-  onRequestClose: () => void;
-  children: ReactNode;
-}
-
 /** An answer may close the sheet beneath. iOS dismisses one modal at a time, and the one left over would block every tap. */
-function InPlaceLayer({ onRequestClose, ...props }: LayerProps): ReactElement {
+function InPlaceLayer({ onRequestClose, ...props }: OverlayProps): ReactElement {
   useEffect(() => Keyboard.dismiss(), []);
   return <View accessibilityViewIsModal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill} {...props} />;
 }
