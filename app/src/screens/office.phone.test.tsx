@@ -2,12 +2,13 @@ import type { Analytics } from '@quotation/domain/api';
 import { newCustomer } from '@quotation/domain/records/customer';
 import { newPurchaseOrder } from '@quotation/domain/records/purchaseOrder';
 import { newQuotation, type Quotation } from '@quotation/domain/records/quotation';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 import { newId } from '@/services/newId';
 import type { DeviceStore } from '@/services/sync/DeviceStore';
 import { renderInShop, testWriter } from '@/testing/renderInShop';
+import { press, type } from '@/testing/steps';
 import { AnalyticsScreen } from './analytics/AnalyticsScreen';
 import { CustomerEditScreen } from './customers/CustomerEditScreen';
 import { CustomerListScreen } from './customers/CustomerListScreen';
@@ -32,11 +33,6 @@ const old = { ...newQuotation({ id: newId(), createdAt: '2020-01-01T06:00:00.000
 const order = { ...newPurchaseOrder({ id: newId(), quotationId: accepted.id }, accepted, testWriter), number: 'PO-0001' };
 const rows = { customers: [dev, asha], quotations: [old, accepted], 'purchase-orders': [order] };
 
-async function press(name: string | RegExp): Promise<void> {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)!));
-}
-const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
 const texts = (pattern: RegExp) => screen.queryAllByText(pattern).map((text) => text.props.children);
 
 test("Home counts today's quotations and open orders, and offers the step that is missing", async () => {
@@ -65,20 +61,20 @@ test.each([
 test('customers are listed by name whatever its case, and found by phone', async () => {
   await renderInShop(CustomerListScreen, { rows });
   await waitFor(() => expect(texts(/Rao|Patel/)).toEqual(['Asha Rao', 'dev Patel']));
-  type('Search customers', '9876543210');
+  await type('Search customers', '9876543210');
   expect(texts(/Rao|Patel/)).toEqual(['Asha Rao']);
 });
 
 test("a customer's page has their own quotations and orders", async () => {
   await renderInShop(CustomerScreen, { rows, params: { id: asha.id } });
   await waitFor(() => expect(texts(/^(QT|PO)-/)).toEqual(['QT-0002']));
-  fireEvent.press(screen.getByRole('radio', { name: 'Purchase orders' }));
+  await press('Purchase orders', 'radio');
   await waitFor(() => expect(texts(/^(QT|PO)-/)).toEqual(['PO-0001']));
 });
 
 test('a customer and the shop are edited offline', async () => {
   const customers = await renderInShop(CustomerEditScreen, { rows, params: { id: asha.id } });
-  type('Site address', '12 Lake Road');
+  await type('Site address', '12 Lake Road');
   await press('Save');
   await waitFor(() =>
     expect(customers.store.row('customers', asha.id)).toMatchObject({ name: 'Asha Rao', address: '12 Lake Road' }),
@@ -86,10 +82,10 @@ test('a customer and the shop are edited offline', async () => {
   screen.unmount();
 
   const { store } = await renderInShop(ShopSettingsScreen);
-  type('Valid for', '');
+  await type('Valid for', '');
   await press('Save');
   await screen.findByText('Validity is required');
-  type('Valid for', '30');
+  await type('Valid for', '30');
   await press('Save');
   await waitFor(() => expect(store.rows('shops')).toMatchObject([{ validityDays: 30, taxPct: 18 }]));
 });
@@ -97,7 +93,7 @@ test('a customer and the shop are edited offline', async () => {
 test('orders are filtered by status', async () => {
   await renderInShop(PurchaseOrderListScreen, { rows });
   await screen.findByText('Balance ₹1,180.00');
-  fireEvent.press(screen.getByRole('radio', { name: 'Closed 0' }));
+  await press('Closed 0', 'radio');
   await screen.findByText('No closed orders');
 });
 
@@ -105,7 +101,7 @@ test('an order takes an advance and is confirmed', async () => {
   const { store } = await renderInShop(PurchaseOrderScreen, { rows, params: { id: order.id } });
   await screen.findByText('Carrara Gloss');
   await press('Set advance and delivery');
-  type('Advance', '1,000');
+  await type('Advance', '1,000');
   screen.getByText('Leaves ₹180.00 to pay');
   await press('Save');
   await within(screen.getByLabelText('Payment and delivery')).findByText('₹180.00');
@@ -144,7 +140,7 @@ test('an invite link goes to the clipboard and the share sheet', async () => {
   const invited = { ...store.rows('members')[0]!, status: 'invited', inviteToken: 'abc', inviteUrl, sendsMail: true } as const;
   jest.spyOn((store as DeviceStore).api.members, 'invite').mockResolvedValue(invited);
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  type('E-mail', 'kiran@example.com');
+  await type('E-mail', 'kiran@example.com');
   await press('Invite');
   await screen.findByText(inviteUrl);
   await press('Copy link');

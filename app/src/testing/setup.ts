@@ -15,3 +15,22 @@ require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   setInterval,
   clearInterval,
 });
+
+// react-native-screens looks for its native views when it is switched on.
+jest.spyOn(require('react-native').UIManager, 'getViewManagerConfig').mockReturnValue({ Commands: {} });
+
+// React and the libraries report misuse through console.error, so any such report fails its test.
+const reports: string[] = [];
+console.error = (...parts) => reports.push(new Error(require('node:util').format(...parts)).stack!);
+
+afterEach(async () => {
+  // Before the library's own clean-up, which first lets the app's timers redraw what is still mounted.
+  await require('@testing-library/react-native/pure').cleanupAsync();
+  expect(reports.splice(0)).toEqual([]);
+});
+
+// The chart's entry animation runs on after its screen has closed, and would outlive the test file.
+afterAll(async () => {
+  jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+  await new Promise((lastFrame) => setTimeout(lastFrame, 20));
+});

@@ -1,11 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { SessionProvider } from '@/context/SessionProvider';
 import { useSession } from '@/hooks/useSession';
 import { ScreenStack } from '@/navigation/ScreenStack';
 import { tokenVault } from '@/platform/tokenVault';
 import { signInOffline } from '@/testing/renderInShop';
+import { press, type } from '@/testing/steps';
 
 const NO_SHOP = { token: 'token', uid: '7e570000-0000-4000-8000-000000000009', shopId: null, role: null };
 let posts: [url: string, body: object][];
@@ -37,20 +38,13 @@ async function start(replies: Record<string, object>): Promise<void> {
   await screen.findByLabelText('Server address');
 }
 
-async function press(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name }, { timeout: 20_000 });
-  await act(async () => fireEvent.press(button));
-}
-
-const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
-
 test('Sign in asks for the server, and says when it cannot be reached', async () => {
   await start({});
-  type('E-mail', 'asha@example.com');
-  type('Password', 'correct horse');
+  await type('E-mail', 'asha@example.com');
+  await type('Password', 'correct horse');
   await press('Sign in');
   await screen.findByText("Enter your shop's server address");
-  type('Server address', 'Shop.Example.com/');
+  await type('Server address', 'Shop.Example.com/');
   expect(screen.queryByText("Enter your shop's server address")).toBeNull();
   await press('Sign in');
   await screen.findByText("Can't reach server, try again");
@@ -59,14 +53,14 @@ test('Sign in asks for the server, and says when it cannot be reached', async ()
 
 test('Sign up leads to Create shop, which sends its fields and can be left for Delete my data', async () => {
   await start({ '/auth/signup': NO_SHOP });
-  type('Server address', 'shop.example.com');
+  await type('Server address', 'shop.example.com');
   await press('Create an account');
-  type('E-mail', 'asha@example.com');
-  type('Password', 'correct horse');
+  await type('E-mail', 'asha@example.com');
+  await type('Password', 'correct horse');
   await press('Sign up');
   await screen.findByText('Signed in as asha@example.com');
-  type('Shop name', 'Test Tiles');
-  type('Default tax', '18 %');
+  await type('Shop name', 'Test Tiles');
+  await type('Default tax', '18 %');
   await press('Create shop');
   const shop = { name: 'Test Tiles', currency: 'INR', taxPct: 18, quotePrefix: 'QT-', timeZone: expect.any(String) };
   await waitFor(() => expect(posts[1]).toMatchObject(['https://shop.example.com/shops', shop]));
@@ -78,9 +72,9 @@ test('Sign up leads to Create shop, which sends its fields and can be left for D
 test('a pasted invite link brings its server with it', async () => {
   await start({});
   await press('I have an invite link');
-  type('Invite link', 'Join us: https://tiles.example.com/app/invite#token=abc');
+  await type('Invite link', 'Join us: https://tiles.example.com/app/invite#token=abc');
   expect(screen.getByLabelText('Server address').props.value).toBe('https://tiles.example.com');
-  type('Password', 'correct horse');
+  await type('Password', 'correct horse');
   await press('Join the shop');
   await screen.findByText("Can't reach server, try again");
   expect(posts).toEqual([['https://tiles.example.com/auth/invite/accept', { token: 'abc', password: 'correct horse' }]]);
@@ -89,13 +83,13 @@ test('a pasted invite link brings its server with it', async () => {
 test('a reset is requested, and its pasted link signs the user in and closes the screen', async () => {
   await start({ '/auth/reset': { ...NO_SHOP, sendsMail: true } });
   await press('Forgot your password?');
-  type('Server address', 'shop.example.com');
-  type('E-mail', 'asha@example.com');
+  await type('Server address', 'shop.example.com');
+  await type('E-mail', 'asha@example.com');
   await press('Request a link');
   await screen.findByText(/^If asha@example.com has an account/);
   await press('I have a reset link');
-  type('Reset link', 'https://shop.example.com/app/reset#token=abc');
-  type('New password', 'a fresh start');
+  await type('Reset link', 'https://shop.example.com/app/reset#token=abc');
+  await type('New password', 'a fresh start');
   await press('Set password');
   await screen.findByText('Create your shop');
   expect(screen.queryByLabelText('New password')).toBeNull();

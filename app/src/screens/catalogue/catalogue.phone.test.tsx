@@ -1,11 +1,12 @@
 import { newProduct } from '@quotation/domain/records/product';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { AppScreens } from '@/navigation/AppScreens';
 import { newId } from '@/services/newId';
 import { renderInShop, renderWithSession, signInOffline, testWriter } from '@/testing/renderInShop';
+import { press, SLOW, type } from '@/testing/steps';
 import { CatalogueScreen } from './CatalogueScreen';
 import { TagsScreen } from './TagsScreen';
 
@@ -14,11 +15,9 @@ jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///tags.pdf' })),
 }));
 
-const SLOW = { timeout: 20_000 };
 const tile = newProduct({ id: newId(), name: 'Carrara Gloss', price: 50, coverageSqftPerBox: 15 }, testWriter);
 const hinge = newProduct({ id: newId(), name: 'Hinge 4" <SS>', price: 120, category: 'hardware' }, testWriter);
 const rows = { products: [hinge, tile] };
-const press = async (name: string | RegExp, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }, SLOW));
 const listed = () => screen.queryAllByText(/^(Carrara|Hinge)/).map((text) => text.props.children);
 
 test('the list is in order of name, and filters by category and search', async () => {
@@ -27,7 +26,7 @@ test('the list is in order of name, and filters by category and search', async (
   expect(listed()).toEqual([tile.name, hinge.name]);
   await press('Hardware', 'radio');
   expect(listed()).toEqual([hinge.name]);
-  fireEvent.changeText(screen.getByLabelText('Search products'), 'gloss');
+  await type('Search products', 'gloss');
   screen.getByText('No product matches');
   await press('Show all');
   expect(listed()).toHaveLength(2);
@@ -41,7 +40,7 @@ test('an archived product leaves the list, cannot be quoted, and can be brought 
   await press('Edit product');
   await press('Archive');
   await screen.findByText('Archive this product?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Archive' }).at(-1)!);
+  await press('Archive');
   await screen.findByText(/^This product is archived/, {}, SLOW);
   expect(screen.queryByText('Add to current quotation')).toBeNull();
   await press('Back');

@@ -8,6 +8,7 @@ import * as Haptics from 'expo-haptics';
 import { Modal } from 'react-native';
 import { newId } from '@/services/newId';
 import { renderInShop, testWriter } from '@/testing/renderInShop';
+import { press, type } from '@/testing/steps';
 import { EditorScreen } from './EditorScreen';
 
 const mockDrawn: string[] = [];
@@ -25,10 +26,6 @@ const tile = newProduct({ id: newId(), name: 'Carrara Gloss', price: 50, coverag
 const tap = newProduct({ id: newId(), name: 'Basin tap', price: 900 }, testWriter);
 const customer = newCustomer({ id: newId(), name: 'Asha Rao' }, testWriter);
 const settled = (event: () => void) => act(async () => event());
-const press = (name: string | RegExp) =>
-  screen.findByRole('button', { name }).then((button) => settled(() => fireEvent.press(button)));
-const type = (label: string, text: string) =>
-  screen.findByLabelText(label).then((input) => settled(() => fireEvent.changeText(input, text)));
 const openBlank = () =>
   renderInShop(EditorScreen, { params: { id: newId() }, rows: { products: [tile, tap], customers: [customer] } });
 

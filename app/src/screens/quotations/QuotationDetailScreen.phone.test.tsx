@@ -1,7 +1,7 @@
 import { newCustomer } from '@quotation/domain/records/customer';
 import { newQuotation, type Quotation } from '@quotation/domain/records/quotation';
 import { patchedQuotation } from '@quotation/domain/records/quotationPatch';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
@@ -12,13 +12,13 @@ import { Button } from '@/components/ui/Button';
 import { useSession } from '@/hooks/useSession';
 import { newId } from '@/services/newId';
 import { renderInShop, testWriter } from '@/testing/renderInShop';
+import { press, SLOW } from '@/testing/steps';
 import { QuotationDetailScreen } from './QuotationDetailScreen';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
 
-const SLOW = { timeout: 20_000 };
 const customer = newCustomer({ id: newId(), name: 'M/s Asha Rao', phone: '98765 43210' }, testWriter);
 const TILE = { nameSnapshot: 'Carrara Gloss', unit: 'box', unitPrice: 50, coverageSqftPerBox: 15, areaSqft: 100 } as const;
 
@@ -43,7 +43,6 @@ function open(quotation: Quotation, ...others: Quotation[]) {
 }
 
 const button = (name: string | RegExp) => screen.findByRole('button', { name }, SLOW);
-const press = async (name: string | RegExp) => fireEvent.press(await button(name));
 const sharedFile = async () => {
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), SLOW);
   return new File(jest.mocked(shareAsync).mock.lastCall![0]);
