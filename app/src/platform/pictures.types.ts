@@ -7,8 +7,8 @@ export interface Picture {
 }
 
 export interface PictureTools {
-  /** The picture upright and ready to resize, with its upright size. Rejects if it is no picture. */
+  /** The picture upright, on white and ready to resize, with its size. Rejects if it is no picture. */
   open(picture: Picture): Promise<{ context: ImageManipulatorContext; width: number; height: number }>;
-  /** Frees a file that the manipulator made. */
+  /** Frees a file that the camera, the picker or the manipulator made. */
   discard(uri: string): void;
 }

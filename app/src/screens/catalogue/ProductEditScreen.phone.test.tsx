@@ -1,24 +1,19 @@
 import { newProduct } from '@quotation/domain/records/product';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { newId } from '@/services/newId';
+import { shot } from '@/testing/phoneCamera';
 import { renderInShop, testWriter } from '@/testing/renderInShop';
+import { press, SLOW, type } from '@/testing/steps';
 import { ProductEditScreen } from './ProductEditScreen';
 
 jest.mock('expo-camera', () => require('@/testing/phoneCamera'));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
 
-const SLOW = { timeout: 20_000 };
 const tile = newProduct({ id: newId(), name: 'Carrara Gloss', sku: 'CG-1', price: 50, coverageSqftPerBox: 15 }, testWriter);
-async function press(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-const type = (typed: Record<string, string>) =>
-  Object.entries(typed).forEach(([label, text]) => fireEvent.changeText(screen.getByLabelText(label), text));
 
 /** A portrait photo that takes a byte a pixel at full quality. Each file holds its size and quality. */
 function manipulateUprightPhoto(): File[] {
@@ -44,14 +39,16 @@ test('a photo from the camera is kept upright within the limits, and leaves no s
   await press('Take photo');
   await press('Take the photo');
   await screen.findByText('Photos (1 of 5)', {}, SLOW);
-  type({ Name: 'Onyx Mist', Price: '1,250', 'Coverage per box': '8,72' });
+  await type('Name', 'Onyx Mist');
+  await type('Price', '1,250');
+  await type('Coverage per box', '8,72');
   await press('Save product');
   await waitFor(() => expect(store.rows('products')).toMatchObject([{ price: 1250, coverageSqftPerBox: 8.72 }]), SLOW);
 
   const path = store.rows('products')[0]!.photoPaths[0]!;
   const kept = async (size: 'full' | 'thumb') => new File((await store.photos.uri(path, size))!).text();
   expect([await kept('full'), await kept('thumb')]).toEqual(['1200x1600 at 0.5', '300x400 at 0.85']);
-  expect(made.map(({ exists }) => exists)).toEqual([false, false, false, false]);
+  expect([shot, ...made].map(({ exists }) => exists)).toEqual([false, false, false, false, false]);
 });
 
 test('a chosen file that cannot be opened is named', async () => {
@@ -67,16 +64,18 @@ test('a chosen file that cannot be opened is named', async () => {
 test('each bad field gets its own message, and a hidden one does not block the save', async () => {
   const { store } = await renderInShop(ProductEditScreen, { rows: { products: [tile] } });
   await screen.findByLabelText('Name');
-  type({ 'Coverage per box': '12abc', SKU: ' cg-1 ' });
+  await type('Coverage per box', '12abc');
+  await type('SKU', ' cg-1 ');
   await press('Save product');
   for (const message of ['Name is required', 'Price is required', 'Coverage is not a number'])
     await screen.findByText(message, {}, SLOW);
 
-  type({ Name: 'Hinge', Price: '0' });
-  fireEvent.press(screen.getByRole('radio', { name: 'Hardware' }));
+  await type('Name', 'Hinge');
+  await type('Price', '0');
+  await press('Hardware', 'radio');
   await press('Save product');
   await screen.findByText('This SKU is already used by Carrara Gloss');
-  type({ SKU: 'H-1' });
+  await type('SKU', 'H-1');
   await press('Save product');
   await waitFor(() =>
     expect(store.rows('products')).toContainEqual(
@@ -89,7 +88,7 @@ test("Print QR tag saves what was typed, and keeps a colleague's change to anoth
   const { store, went } = await renderInShop(ProductEditScreen, { params: { id: tile.id }, rows: { products: [tile] } });
   await screen.findByLabelText('Price');
   await act(() => store.update('products', tile.id, { brand: 'Marvora' }));
-  type({ Price: '55' });
+  await type('Price', '55');
   await press('Print QR tag');
   await waitFor(() => expect(went).toMatchObject([{ payload: { name: 'Tags', params: { id: tile.id } } }]));
   expect(store.row('products', tile.id)).toMatchObject({ price: 55, brand: 'Marvora' });

@@ -34,6 +34,6 @@ export async function addPhoto(library: PhotoLibrary, picture: Picture): Promise
   try {
     return await library.add({ fullUri, thumbUri });
   } finally {
-    [fullUri, thumbUri].forEach(pictureTools.discard);
+    [picture.uri, fullUri, thumbUri].forEach(pictureTools.discard);
   }
 }
