@@ -5,8 +5,15 @@ import type { DeviceNetwork } from './network.types';
 export const deviceNetwork: DeviceNetwork = {
   origin: null,
   watchLink(listener) {
-    // Not `isInternetReachable`: a shop's server may be on a Wi-Fi that has no internet.
-    const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected !== false));
+    let last = '';
+    const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+      // Android repeats the state whenever the link's speed or signal changes.
+      const state = [type, isConnected, isInternetReachable].join();
+      if (state === last) return;
+      last = state;
+      // Not `isInternetReachable`: a shop's server may be on a Wi-Fi that has no internet.
+      listener(isConnected !== false);
+    });
     return () => subscription.remove();
   },
   watchFocus(listener) {
