@@ -79,6 +79,15 @@ test('only the secure store holds the token, and the next launch needs no networ
   await waitFor(() => expect(result.current.status.offline).toBe(false));
 });
 
+test("a phone's keychain that outlived the app signs nobody in, and one from before the mark still does", async () => {
+  (await signedIn()).unmount();
+  await AsyncStorage.removeItem('installed');
+  (await launch('inShop')).unmount();
+  await AsyncStorage.clear();
+  expect(vault).toContain('secret');
+  await launch('signedOut');
+});
+
 test('signing in says what is wrong with the address or the link', async () => {
   const { result } = await launch('signedOut');
   const signIn = () => result.current.signIn('owner@example.com', 'correct horse').catch(problemOf);
