@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { StackRoutes } from '@/constants/routes';
+import { openedLink } from '@/platform/openedLink';
 
 type LinkedState = ReturnType<typeof getStateFromPath>;
 
@@ -17,6 +18,7 @@ export function takeWaitingLink(): LinkedState {
 /** Every screen has a URL under /app/ that reloads. */
 export function linksFor(inShop: boolean): LinkingOptions<StackRoutes> {
   return {
+    ...openedLink.source,
     prefixes: ['quotation://'],
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);

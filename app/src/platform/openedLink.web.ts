@@ -9,4 +9,5 @@ export const openedLink: OpenedLink = {
     return () => window.removeEventListener('hashchange', listener);
   },
   forget: () => history.replaceState(history.state, '', location.pathname.replace(LINK_PAGE, '')),
+  source: {},
 };
