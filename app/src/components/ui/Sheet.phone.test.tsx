@@ -1,5 +1,6 @@
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { askToConfirm } from '@/services/prompts';
 import { Sheet } from './Sheet';
 
@@ -21,7 +22,10 @@ test('a question over a sheet is a second modal on Android, for its back button,
   expect(screen.queryByText('Discard this quotation?')).toBeNull();
 });
 
-test('a sheet opens on a phone that is held sideways', async () => {
+test('a sheet opens on a phone that is held sideways, clear of its notch and its buttons', async () => {
+  jest.mocked(useSafeAreaInsets).mockReturnValue({ top: 0, left: 30, right: 48, bottom: 0 });
   await openSheet();
   expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
+  const styles = screen.UNSAFE_getAllByType(View).map(({ props }) => StyleSheet.flatten(props.style));
+  expect(styles).toContainEqual(expect.objectContaining({ paddingLeft: 30, paddingRight: 48 }));
 });

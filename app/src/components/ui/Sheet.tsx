@@ -25,7 +25,13 @@ interface SheetProps {
 /** Open while it is mounted: at the bottom on a phone, centred on a wide screen. Mount a second sheet inside the first, never beside it. */
 export function Sheet({ title, subtitle, onClose, tall, footer, children }: SheetProps): ReactElement {
   const wide = useIsWide();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const clear = {
+    paddingTop: top + space.xl,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: wide ? bottom + space.xl : 0,
+  };
   const paddingBottom = useBottomInset();
   const [rise] = useState(() => new Animated.Value(32));
   useEffect(() => Animated.timing(rise, { toValue: 0, duration: 120, useNativeDriver: Platform.OS !== 'web' }).start(), [rise]);
@@ -33,7 +39,7 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Shee
     <Overlay aria-label={title} onRequestClose={onClose}>
       <View style={styles.scrim}>
         <AboveKeyboard>
-          <View style={[styles.frame, wide && styles.wideFrame, { paddingTop: top + space.xl }]}>
+          <View style={[styles.frame, wide && styles.wideFrame, clear]}>
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
             <Animated.View
               style={[
@@ -73,7 +79,7 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Shee
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: palette.scrim },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  wideFrame: { justifyContent: 'center', paddingBottom: space.xl },
+  wideFrame: { justifyContent: 'center' },
   sheet: {
     width: '100%',
     maxWidth: 620,
