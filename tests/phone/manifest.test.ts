@@ -35,6 +35,11 @@ test('Android asks only for the camera, the network and vibration, once the libr
   expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=256');
 });
 
+test("both systems keep the app's light theme in dark mode", () => {
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(/user_interface_style"[^>]*>light</);
+  expect(read('ios/Quotations/Info.plist')).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Light</);
+});
+
 test('iOS asks only for the camera and the photo library, and allows no plain HTTP to the internet', () => {
   const plist = read('ios/Quotations/Info.plist');
   expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
