@@ -6,7 +6,7 @@ import { buildServer } from './buildServer';
 import { run } from './run';
 
 const STAMP = 'dist/.built-from';
-const FOLDERS = ['domain/src', 'server/src', 'app/src', 'app/assets', 'app/public', 'scripts'];
+const FOLDERS = ['domain/src', 'server/src', 'app/src', 'app/assets', 'app/public', 'app/serviceWorker', 'scripts'];
 const FILES = ['package-lock.json', 'app/app.config.ts', 'app/index.ts', 'app/metro.config.js'];
 
 function sourceHash(): string {
