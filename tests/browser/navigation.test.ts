@@ -1,11 +1,12 @@
+import type { Locator, Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { DESKTOP } from '../support/browser';
 import { addLine, chooseCustomer, startQuotation } from '../support/editorSteps';
-import { downloadBy, storeSent } from '../support/quotationSamples';
+import { downloadBy, storeDraft, storeSent } from '../support/quotationSamples';
 import { signUpOwner } from '../support/server';
 import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
-import { fillIn, press, seeText, visit } from '../support/steps';
+import { button, field, fillIn, press, seeText, sheet, visit } from '../support/steps';
 
 const showroom = setUpShowroom();
 
@@ -30,16 +31,72 @@ test('the side rail marks the tab that an inner screen belongs under', async () 
   }
 });
 
-test("the browser's Back takes a question away with its screen, unanswered", async () => {
+/** The browser's own button. Playwright's goBack would wait for a page that does not come. */
+async function pressBrowserBack(page: Page): Promise<void> {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
+}
+
+test("the browser's Back closes the top question or sheet, and leaves the screen only when none is open", async () => {
   const owner = await signUpOwner(showroom.server.url);
   const { id } = await storeSent(owner);
   const page = await showroom.openAs(owner);
   await press(page, /^QT-0001/);
+  await page.reload();
+  for (const opener of ['Accept', 'Reject']) {
+    await press(page, opener);
+    await seeText(page, `${opener} this quotation?`);
+    await pressBrowserBack(page);
+    await sheet(page).waitFor({ state: 'detached' });
+    expect(page.url()).toContain(id);
+  }
+
+  await press(page, 'Reject');
+  await fillIn(page, { Reason: 'Too dear' });
+  await pressBrowserBack(page);
+  await seeText(page, 'Leave without saving?');
+  await press(page, 'Keep editing');
+  expect(await field(page, 'Reason').inputValue()).toBe('Too dear');
+  await press(page, 'Close');
+  await press(page, 'Leave');
+
+  await pressBrowserBack(page);
+  await page.waitForURL(/\/app\/home$/);
+
+  // Where the browser does not let the page keep its screen, the question goes with the screen.
+  await press(page, /^QT-0001/);
   await press(page, 'Accept');
   await seeText(page, 'Accept this quotation?');
-  await page.goBack();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await page.evaluate('history.back()');
+  await sheet(page).waitFor({ state: 'detached' });
   expect(await owner.get(`/quotations/${id}`)).toMatchObject({ status: 'sent' });
+});
+
+test('the second half of a double tap does not reach what the first half opened', async () => {
+  const owner = await signUpOwner(showroom.server.url);
+  await storeSent(owner);
+  const page = await showroom.openAs(owner);
+  async function doubleTap(name: string, opened: Locator): Promise<void> {
+    await press(page, name);
+    await opened.waitFor();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+  }
+  await doubleTap('New quotation', button(page, 'Add products'));
+  expect(await sheet(page).count()).toBe(0);
+  await press(page, 'Back');
+  await press(page, /^QT-0001/);
+  await doubleTap('Reject', sheet(page));
+  expect(await sheet(page).count()).toBe(1);
+});
+
+test('a draft opens in the editor from Home, as it does from the list', async () => {
+  const owner = await signUpOwner(showroom.server.url);
+  const { id } = await storeDraft(owner);
+  const page = await showroom.openAs(owner);
+  await press(page, /^QT-0001/);
+  await page.waitForURL(`**/app/editor/${id}`);
 });
 
 test('a first PDF whose code cannot be fetched asks for a connection, and a second try sends it', async () => {

@@ -7,8 +7,6 @@ import { useApi } from './useApi';
 import { useFromStore } from './useShopStore';
 
 export interface ServerSearch<T> {
-  /** False when the device holds every record, so that there is nothing to ask for. */
-  enabled: boolean;
   /** Newest first. Many are also on the device, whose row should be the one shown. */
   items: readonly T[];
   /** By status, of all that match `q` and `customerId`. Null until the server has answered. */
@@ -16,7 +14,6 @@ export interface ServerSearch<T> {
   loading: boolean;
   /** Why the server's results are missing. */
   problem: string | null;
-  hasMore: boolean;
   /** Fetches the next page, or tries again after a problem. */
   loadMore(): void;
 }
@@ -53,12 +50,10 @@ export function useServerSearch<R extends LinedResource>(
   const problem = offline ? 'Older records need a connection' : failure;
 
   return {
-    enabled,
     items,
     counts: pages?.[0]?.counts ?? null,
     loading: enabled && !problem && (search.isPending || search.isFetchingNextPage),
     problem: enabled ? problem : null,
-    hasMore: enabled && search.hasNextPage,
     loadMore() {
       if (!enabled || search.isFetching) return;
       if (search.hasNextPage) void search.fetchNextPage();

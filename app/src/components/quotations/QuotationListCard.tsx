@@ -2,6 +2,7 @@ import { showMoney } from '@quotation/domain/money';
 import { showDocumentNumber } from '@quotation/domain/numbering';
 import { statusOn } from '@quotation/domain/records/quotationStatus';
 import { showDay } from '@quotation/domain/shopTime';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { WriteMark } from '@/components/sync/WriteMark';
 import { Card } from '@/components/ui/Card';
@@ -10,16 +11,27 @@ import { Hairline, HStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
 import { useQuotationParties } from '@/hooks/useQuotationParties';
+import { useShopStore } from '@/hooks/useShopStore';
 import { useToday } from '@/hooks/useToday';
 import type { Row } from '@/services/sync/types';
 import { ExpiryMark } from './ExpiryMark';
 import { QuotationStatusPill } from './QuotationStatusPill';
 
-export function QuotationListCard({ quotation, onPress }: { quotation: Row<'quotations'>; onPress: () => void }): ReactElement {
+export function QuotationListCard({ quotation }: { quotation: Row<'quotations'> }): ReactElement {
   const { shop, customer } = useQuotationParties(quotation);
   const today = useToday();
+  const navigation = useNavigation();
+  const store = useShopStore();
+
+  /** A draft opens in the editor, unless it has a refused change, which is settled on its detail screen. */
+  function open(): void {
+    const { id, status } = quotation;
+    const editable = status === 'draft' && store.writeState('quotations', id).state !== 'failed';
+    navigation.navigate(editable ? 'Editor' : 'Quotation', { id });
+  }
+
   return (
-    <Card onPress={onPress} gap={space.sm}>
+    <Card onPress={open} gap={space.sm}>
       <HStack>
         <Txt grow variant="amount" numberOfLines={1} color={quotation.number ? palette.accent : palette.inkMuted}>
           {showDocumentNumber(quotation.number)}

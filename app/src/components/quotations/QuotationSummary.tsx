@@ -1,11 +1,13 @@
 import { showDate } from '@quotation/domain/calendar';
 import { showMoney } from '@quotation/domain/money';
-import { shortReference, showDocumentNumber } from '@quotation/domain/numbering';
+import { shortReference } from '@quotation/domain/numbering';
 import type { Quotation } from '@quotation/domain/records/quotation';
 import { showDay } from '@quotation/domain/shopTime';
 import type { ReactElement } from 'react';
+import { ContactFacts } from '@/components/customers/ContactFacts';
 import { Card } from '@/components/ui/Card';
 import { IconFact } from '@/components/ui/Facts';
+import { NumberHeading } from '@/components/ui/NumberHeading';
 import { Hairline, HStack, VStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
@@ -18,21 +20,15 @@ export function QuotationSummary({ quotation }: { quotation: Quotation }): React
   const { shop, customer } = useQuotationParties(quotation);
   return (
     <Card gap={space.sm}>
-      <HStack align="flex-start" role="group" aria-label="Number and status">
-        <VStack grow gap={0}>
-          <Txt variant="display" selectable>
-            {showDocumentNumber(quotation.number)}
-          </Txt>
-          <Txt variant="meta" selectable>
-            {`${showDay(quotation.createdAt, shop.timeZone)} · Ref ${shortReference(quotation.id)}`}
-          </Txt>
-        </VStack>
+      <NumberHeading
+        label="Number and status"
+        number={quotation.number}
+        note={`${showDay(quotation.createdAt, shop.timeZone)} · Ref ${shortReference(quotation.id)}`}
+      >
         <QuotationStatusPill status={quotation.status} />
-      </HStack>
+      </NumberHeading>
       <IconFact icon="person-outline" text={customer?.name ?? 'No customer yet'} />
-      <IconFact icon="call-outline" text={customer?.phone} />
-      <IconFact icon="mail-outline" text={customer?.email} />
-      <IconFact icon="location-outline" text={customer?.address} />
+      {customer && <ContactFacts customer={customer} />}
       <Hairline />
       <HStack wrap justify="space-between">
         <VStack gap={space.xs} align="flex-start">

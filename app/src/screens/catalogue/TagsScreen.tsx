@@ -2,13 +2,11 @@ import { useMemo, type ReactElement } from 'react';
 import { CatalogueRow } from '@/components/catalogue/CatalogueRow';
 import { NoProducts, ProductFilters, useBrowsing } from '@/components/catalogue/ProductFilters';
 import { Button } from '@/components/ui/Button';
-import { Checkbox, Segmented } from '@/components/ui/Choices';
-import { Icon } from '@/components/ui/Icon';
+import { Checkbox, Segmented, Tick } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { PageList } from '@/components/ui/PageList';
 import type { ScreenProps } from '@/constants/routes';
-import { palette } from '@/constants/theme';
 import { useTagPrinting } from '@/hooks/useTagPrinting';
 import { TAG_LAYOUTS, type TagLayout } from '@/services/documents/tags/layouts';
 
@@ -54,11 +52,7 @@ export function TagsScreen({ navigation, route }: ScreenProps<'Tags'>): ReactEle
           const checked = chosen.has(product.id);
           return (
             <CatalogueRow product={product} role="checkbox" aria-checked={checked} onPress={() => choose([product.id], !checked)}>
-              <Icon
-                name={checked ? 'checkbox' : 'square-outline'}
-                size={24}
-                color={checked ? palette.accent : palette.inkMuted}
-              />
+              <Tick checked={checked} />
             </CatalogueRow>
           );
         }}

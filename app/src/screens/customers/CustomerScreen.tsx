@@ -59,13 +59,7 @@ function CustomerPage({ customer }: { customer: Customer }): ReactElement {
       <PageList
         items={items}
         header={header}
-        render={(row) =>
-          'quotationId' in row ? (
-            <PurchaseOrderTile order={row} />
-          ) : (
-            <QuotationListCard quotation={row} onPress={() => navigation.navigate('Quotation', { id: row.id })} />
-          )
-        }
+        render={(row) => ('quotationId' in row ? <PurchaseOrderTile order={row} /> : <QuotationListCard quotation={row} />)}
         empty={older.loading || older.problem ? undefined : <EmptyState icon="documents-outline" title={`No ${what} yet`} />}
         footer={<OlderOnes older={older} what={what} />}
         onEndReached={older.loadMore}

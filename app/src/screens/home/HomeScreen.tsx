@@ -3,6 +3,7 @@ import { showMoney } from '@quotation/domain/money';
 import { isOpenOrder } from '@quotation/domain/records/purchaseOrder';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { WorkingCopyCard } from '@/components/editor/WorkingCopyCard';
 import { QuotationListCard } from '@/components/quotations/QuotationListCard';
 import { Button } from '@/components/ui/Button';
@@ -99,7 +100,7 @@ function RecentQuotations({ arriving }: { arriving: boolean }): ReactElement {
         <WorkingCopyCard key={copy.id} copy={copy} />
       ))}
       {recent.map((row) => (
-        <QuotationListCard key={row.id} quotation={row} onPress={() => navigation.navigate('Quotation', { id: row.id })} />
+        <QuotationListCard key={row.id} quotation={row} />
       ))}
       {empty && arriving && <Loading what="Getting the shop's quotations" />}
       {empty && !arriving && (
@@ -116,12 +117,20 @@ export function HomeScreen(): ReactElement {
   return (
     <TabPage>
       <TodaysFigures />
-      <HStack align="stretch" gap={space.md}>
-        <Button kind="outline" icon="scan-outline" title="Scan" onPress={() => navigation.navigate('Tabs', { screen: 'Scan' })} />
-        <Button grow icon="add" title="New quotation" onPress={() => editor.startNew()} />
+      <HStack wrap align="stretch" gap={space.md}>
+        <Button
+          kind="outline"
+          icon="scan-outline"
+          title="Scan"
+          style={styles.action}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Scan' })}
+        />
+        <Button icon="add" title="New quotation" style={styles.action} onPress={() => editor.startNew()} />
       </HStack>
       {!arriving && <FirstSteps />}
       <RecentQuotations arriving={arriving} />
     </TabPage>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -4,30 +4,22 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { PurchaseOrderTile } from '@/components/orders/PurchaseOrderTile';
 import { STAGE_LOOKS } from '@/components/orders/StagePill';
 import { OlderOnes } from '@/components/sync/OlderOnes';
-import { Chips, type Choice } from '@/components/ui/Choices';
+import { Chips, statusChoices } from '@/components/ui/Choices';
 import { EmptyState, Loading } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { PageList } from '@/components/ui/PageList';
-import { useHistory, type History } from '@/hooks/useHistory';
+import { useHistory } from '@/hooks/useHistory';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-
-/** The server knows of older orders, and the device of those that it has not sent yet. */
-function stageChoices({ items, older }: History<'purchase-orders'>): Choice<OrderStage | null>[] {
-  const each = ORDER_STAGES.map((value) => ({
-    value,
-    title: STAGE_LOOKS[value].title,
-    count: Math.max(items.filter(({ status }) => status === value).length, older.counts?.[value] ?? 0),
-  }));
-  return [{ value: null, title: 'All', count: each.reduce((sum, { count }) => sum + count, 0) }, ...each];
-}
 
 export function PurchaseOrderListScreen(): ReactElement {
   const navigation = useNavigation();
   const [status, setStatus] = useState<OrderStage | null>(null);
-  const history = useHistory('purchase-orders', { status });
-  const { items, older } = history;
+  const { items, older } = useHistory('purchase-orders', { status });
   const listed = useMemo(() => (status ? items.filter((order) => order.status === status) : items), [items, status]);
   const { firstSync } = useSyncStatus();
+  // The server knows of older orders, and the device of those that it has not sent yet.
+  const countOf = (stage: OrderStage): number =>
+    Math.max(items.filter((order) => order.status === stage).length, older.counts?.[stage] ?? 0);
 
   function emptyState(): ReactElement | undefined {
     if (firstSync) return <Loading what="Getting the shop's orders" />;
@@ -55,7 +47,9 @@ export function PurchaseOrderListScreen(): ReactElement {
     <Page
       title="Purchase orders"
       scroll={false}
-      toolbar={<Chips label="Status" choices={stageChoices(history)} value={status} onChange={setStatus} />}
+      toolbar={
+        <Chips label="Status" choices={statusChoices(ORDER_STAGES, STAGE_LOOKS, countOf)} value={status} onChange={setStatus} />
+      }
     >
       <PageList
         key={status}

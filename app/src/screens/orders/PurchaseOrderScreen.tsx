@@ -1,6 +1,5 @@
 import { showDate } from '@quotation/domain/calendar';
 import { showMoney } from '@quotation/domain/money';
-import { showDocumentNumber } from '@quotation/domain/numbering';
 import { balanceOf, isFinishedOrder, type PurchaseOrder } from '@quotation/domain/records/purchaseOrder';
 import { showDay } from '@quotation/domain/shopTime';
 import { useNavigation } from '@react-navigation/native';
@@ -16,6 +15,7 @@ import { Card } from '@/components/ui/Card';
 import { IconFact, LabelledFact } from '@/components/ui/Facts';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { NotHere } from '@/components/ui/NotHere';
+import { NumberHeading } from '@/components/ui/NumberHeading';
 import { Page } from '@/components/ui/Page';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Hairline, HStack, VStack } from '@/components/ui/Stacks';
@@ -61,15 +61,9 @@ function OrderSections({ order }: { order: PurchaseOrder }): ReactElement {
     <>
       <WriteMark resource="purchase-orders" id={order.id} />
       <Card gap={space.sm}>
-        <HStack align="flex-start" role="group" aria-label="Order number and status">
-          <VStack grow gap={0}>
-            <Txt variant="display" selectable>
-              {showDocumentNumber(order.number)}
-            </Txt>
-            <Txt variant="meta">{showDay(order.createdAt, timeZone)}</Txt>
-          </VStack>
+        <NumberHeading label="Order number and status" number={order.number} note={showDay(order.createdAt, timeZone)}>
           <StagePill stage={order.status} />
-        </HStack>
+        </NumberHeading>
         <IconFact icon="person-outline" text={order.customerSnapshot.name} />
         <ContactFacts customer={order.customerSnapshot} />
       </Card>
