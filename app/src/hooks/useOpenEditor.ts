@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { blankCopy, copyToEdit, duplicateOfQuotation } from '@/services/editor/openings';
 import { workingCopiesOf } from '@/services/editor/WorkingCopies';
-import type { WorkingCopy } from '@/services/editor/workingCopy';
+import { holdsWork, type WorkingCopy } from '@/services/editor/workingCopy';
 import { newId } from '@/services/newId';
 import { editedCopy, lineOfProduct } from './editor/reducer';
 import { toastProblem } from './useAction';
@@ -35,7 +35,9 @@ export function useOpenEditor(): EditorOpener {
     };
     const addToCurrent = async (product: Product): Promise<void> => {
       await copies.load();
-      const copy = (copies.currentId && (await copyToEdit(store, copies.currentId))) || blankCopy(shop, now());
+      const last = copies.currentId === null ? null : await copyToEdit(store, copies.currentId);
+      // One that was left empty has the tax and the dates of the moment when it was opened.
+      const copy = last && (last.baseUpdatedAt || holdsWork(last)) ? last : blankCopy(shop, now(), last?.customerId);
       const known = lineOfProduct(copy, product.id);
       const id = known?.id ?? newId();
       open(known ? copy : editedCopy(copy, { type: 'addProduct', id, product, wastagePct: shop.wastagePct }), id);

@@ -1,5 +1,5 @@
 import { newProduct } from '@quotation/domain/records/product';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
@@ -51,6 +51,19 @@ test('an archived product leaves the list, cannot be quoted, and can be brought 
   await press('Bring back to the catalogue');
   await screen.findByText('Add to current quotation');
   expect(store.row('products', tile.id)?.archived).toBe(false);
+});
+
+test('a quotation that was opened and left empty does not hand an old tax rate to the next product', async () => {
+  await signInOffline({ rows });
+  const store = await renderWithSession(<AppScreens />);
+  await press('New quotation');
+  await screen.findByText('Add products', {}, SLOW);
+  await press('Back');
+  await act(() => store.update('shops', testWriter.shop.id, { taxPct: 5 }));
+  await press('Catalogue', 'tab');
+  await press(/Hinge/);
+  await press('Add to current quotation');
+  await screen.findByText('₹126.00');
 });
 
 test("a product's tag goes to the print dialog at the size of the roll", async () => {
