@@ -19,7 +19,6 @@ export const palette = {
   bar: '#1C1C1E',
   barIdle: '#A1A1A6',
   barActive: '#FFFFFF',
-  barHighlight: '#3A3A3C',
   scrim: 'rgba(13, 15, 14, 0.45)',
   black: '#000000',
 } as const;

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loading } from '@/components/ui/EmptyState';
 import { Overlay } from '@/components/ui/Overlay';
 import { palette, radii, space } from '@/constants/theme';
 import type { PdfStep } from '@/services/documents/quotation/pages';
+import { useWaited } from '@/hooks/useWaited';
 
 /** Most PDFs are ready sooner than this, and then nothing flashes. */
 const QUIET_MS = 250;
@@ -14,11 +15,7 @@ export function stepText(step: PdfStep | null): string {
 }
 
 function Cover({ step }: { step: PdfStep }): ReactElement {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), QUIET_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useWaited(QUIET_MS);
   return (
     <Overlay aria-label="Making the PDF">
       {slow && (

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Loading } from '@/components/ui/EmptyState';
@@ -8,6 +8,7 @@ import { palette, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useWaited } from '@/hooks/useWaited';
 
 /** An ordinary start is over sooner, and shows none of this. */
 const BLANK_MS = 400;
@@ -18,11 +19,7 @@ export function FirstSync(): ReactElement {
   const { firstSync, syncProblem } = useSyncStatus();
   const retry = useAction();
   const leave = useAction();
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), BLANK_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useWaited(BLANK_MS);
   const problem = openProblem ?? syncProblem;
 
   return (

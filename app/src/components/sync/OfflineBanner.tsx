@@ -8,10 +8,11 @@ import { Txt } from '@/components/ui/Txt';
 import { sizes, space, tones, type Tone } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import type { SyncStatus } from '@/services/sync/types';
+import { counted } from '@/services/editor/wording';
 
 function mostUrgent({ storageProblem, failed, notices }: SyncStatus): { text: string; tone: Tone } | null {
   if (storageProblem) return { text: storageProblem, tone: 'red' };
-  if (failed > 0) return { text: failed === 1 ? '1 change could not sync' : `${failed} changes could not sync`, tone: 'red' };
+  if (failed > 0) return { text: `${counted(failed, 'change')} could not sync`, tone: 'red' };
   const [notice, ...others] = notices;
   if (!notice) return null;
   return { text: others.length > 0 ? `${notices.length} things changed while syncing` : notice.message, tone: 'blue' };

@@ -1,9 +1,10 @@
 import type { Resource } from '@quotation/domain/api';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { HStack } from '@/components/ui/Stacks';
 import { useFromStore } from '@/hooks/useShopStore';
 import { useWriteState } from '@/hooks/useWriteState';
+import { useWaited } from '@/hooks/useWaited';
 import { FailedWrite } from './FailedWrite';
 
 /** On a good link a write is over sooner than this, and a mark would only flicker. */
@@ -26,11 +27,7 @@ export function WaitingBadge(): ReactElement {
 
 function SlowWrite(): ReactElement | null {
   const offline = useFromStore((store) => store.status().offline);
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SLOW_WRITE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useWaited(SLOW_WRITE_MS);
   return offline || slow ? <WaitingBadge /> : null;
 }
 

@@ -9,6 +9,7 @@ import { PageList } from '@/components/ui/PageList';
 import type { ScreenProps } from '@/constants/routes';
 import { useTagPrinting } from '@/hooks/useTagPrinting';
 import { TAG_LAYOUTS, type TagLayout } from '@/services/documents/tags/layouts';
+import { counted } from '@/services/editor/wording';
 
 const LAYOUT_CHOICES = Object.values<TagLayout>(TAG_LAYOUTS).map((value) => ({ value, title: value.title }));
 
@@ -36,7 +37,7 @@ export function TagsScreen({ navigation, route }: ScreenProps<'Tags'>): ReactEle
           <Segmented label="Labels" choices={LAYOUT_CHOICES} value={layout} onChange={setLayout} />
           <Button
             icon="print-outline"
-            title={count === 0 ? 'Select products to print' : `Print ${count} ${count === 1 ? 'tag' : 'tags'}`}
+            title={count === 0 ? 'Select products to print' : `Print ${counted(count, 'tag')}`}
             disabled={count === 0 || !!problem}
             busy={busy}
             onPress={print}
