@@ -9,10 +9,9 @@ import { downloadBy, openQuotation, storeDraft, storeSent, TILE_LINE } from '../
 import { signUpOwner, type TestMember } from '../support/server';
 import { plainJpeg, postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
-import { field, press } from '../support/steps';
+import { button, field, press } from '../support/steps';
 
 const showroom = setUpShowroom();
-const button = (page: Page, name: string) => button(page, name);
 const heading = (page: Page) => page.getByRole('group', { name: 'Number and status' });
 const stored = (member: TestMember, { id }: { id: string }) => member.get<Quotation>(`/quotations/${id}`);
 
