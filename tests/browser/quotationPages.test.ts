@@ -7,6 +7,7 @@ import fc from 'fast-check';
 import type { Browser, Page } from 'playwright-core';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import type { Printable } from '@/services/documents/quotation/printable';
+import { inlinePhoto } from '@/platform/documentPhoto';
 import { quotationHtml } from '@/services/documents/quotation/quotationHtml';
 import { launchChromium } from '../support/browser';
 import { TILE_LINE } from '../support/quotationSamples';
@@ -24,12 +25,12 @@ vi.mock('@/platform/assetBase64', async () => {
 const NOW = '2027-01-06T06:00:00.000Z';
 let browser: Browser;
 let page: Page;
-let photos: Map<string, string>;
+let photos: Map<string, DocumentPhoto>;
 
 beforeAll(async () => {
   browser = await launchChromium();
   page = await browser.newPage();
-  photos = new Map([['wide.jpg', (await plainJpeg(400, 100, 'tan')).toString('base64')]]);
+  photos = new Map([['wide.jpg', inlinePhoto((await plainJpeg(400, 100, 'tan')).toString('base64'))]]);
 });
 afterAll(() => browser.close());
 

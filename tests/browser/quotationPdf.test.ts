@@ -35,8 +35,10 @@ async function printedPdf(page: Page): Promise<Buffer> {
   const frame = await page.waitForFunction(
     () => [...document.querySelectorAll('iframe')].find(({ srcdoc }) => srcdoc.includes('<body>'))?.srcdoc,
   );
-  const blank = await page.context().browser()!.newPage();
-  await blank.setContent((await frame.jsonValue())!);
+  // On the app's own site, which alone can open its photos.
+  const blank = await page.context().newPage();
+  await blank.route('**/printed', async (route) => route.fulfill({ contentType: 'text/html', body: (await frame.jsonValue())! }));
+  await blank.goto(new URL('/printed', page.url()).href);
   return blank.pdf({ preferCSSPageSize: true }).finally(() => blank.close());
 }
 

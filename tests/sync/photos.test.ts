@@ -13,13 +13,13 @@ test('a queued photo outlasts a restart and signing out, and then reaches the ot
   const path = await a.store.photos.add(photo);
   await a.store.close('cache');
   const { photos, uploads } = await a.restart();
-  expect([photos.uploadState(path).state, await photos.thumbBase64(path)]).toEqual(['waiting', photo.thumbUri.split(',')[1]]);
+  expect([photos.uploadState(path).state, (await photos.forDocument(path))?.src]).toEqual(['waiting', photo.thumbUri]);
   expect([await b.store.photos.uri(path, 'thumb'), b.store.status().offline]).toEqual([null, false]);
 
   const arrived = new Promise((resolve) => b.store.photos.watch(path, 'thumb', resolve));
   expect(await uploads.sendAll()).toBe(true);
   await arrived;
-  expect(await b.store.photos.thumbBase64(path)).toMatch(/^\/9j\//);
+  expect((await b.store.photos.forDocument(path))?.src).toContain(';base64,/9j/');
   await a.store.close('cache');
   expect(a.disk.files.size).toBe(0);
 });

@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import type { MakePdf, SharePdf } from './pdf.types';
 import { dialogsClosed, printFolder, printToCache } from './print';
 
-export const makePdf: MakePdf = async (html, pageSize, fileName) => {
+export const makePdf: MakePdf = async ({ html, pageSize, fileName }) => {
   // expo-print names its file with a UUID, and the share sheet shows that name to the customer.
   const named = new File(printFolder(), fileName);
   await new File(await printToCache(html, pageSize)).move(named, { overwrite: true });

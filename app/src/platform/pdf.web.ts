@@ -2,10 +2,9 @@ import type { MakePdf, SharePdf } from './pdf.types';
 
 const DOWNLOAD_MS = 60_000;
 
-export const makePdf: MakePdf = async (html, pageSize, fileName) => {
+export const makePdf: MakePdf = async (source) => {
   const { writePdf } = await import('./htmlToPdf/writePdf');
-  const pdf = await writePdf(html, pageSize, fileName.replace(/\.pdf$/, ''));
-  return new File([pdf], fileName, { type: pdf.type });
+  return new File([await writePdf(source)], source.fileName, { type: 'application/pdf' });
 };
 
 function download(file: File): 'downloaded' {

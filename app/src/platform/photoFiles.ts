@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { inlinePhoto } from './documentPhoto';
 import type { OpenPhotoFiles } from './photoFiles.types';
 
 /** Asking a file's size blocks the screen, so a long listing pauses this often. */
@@ -24,7 +25,10 @@ export const openPhotoFiles: OpenPhotoFiles = (folderName) => {
 
   return {
     uri: async (name) => existing(name)?.uri ?? null,
-    base64: async (name) => (await existing(name)?.base64()) ?? null,
+    async forDocument(name) {
+      const file = existing(name);
+      return file && inlinePhoto(await file.base64());
+    },
     // axios sends through XMLHttpRequest, which streams a part of this shape from disk.
     async formFile(name) {
       const file = existing(name);

@@ -1,5 +1,5 @@
-import { fromByteArray } from 'base64-js';
 import { createStore, delMany, get } from 'idb-keyval';
+import type { DocumentPhoto } from './documentPhoto';
 import { entriesUnder, putAll } from './indexedDb.web';
 import type { OpenPhotoFiles } from './photoFiles.types';
 
@@ -11,18 +11,17 @@ export const openPhotoFiles: OpenPhotoFiles = (folder) => {
   const save = (name: string, bytes: ArrayBuffer, durable: boolean): Promise<void> =>
     putAll(blobs, [[folder + name, new Blob([bytes], { type: 'image/jpeg' })]], durable);
 
+  async function opened(name: string): Promise<DocumentPhoto | null> {
+    const blob = await blobOf(name);
+    if (!blob) return null;
+    const src = urls.get(folder + name) ?? URL.createObjectURL(blob);
+    urls.set(folder + name, src);
+    return { src, bytes: blob.size, file: blob };
+  }
+
   return {
-    async uri(name) {
-      const blob = await blobOf(name);
-      if (!blob) return null;
-      const url = urls.get(folder + name) ?? URL.createObjectURL(blob);
-      urls.set(folder + name, url);
-      return url;
-    },
-    async base64(name) {
-      const blob = await blobOf(name);
-      return blob && fromByteArray(new Uint8Array(await blob.arrayBuffer()));
-    },
+    uri: async (name) => (await opened(name))?.src ?? null,
+    forDocument: opened,
     formFile: blobOf,
     copyIn: async (name, fromUri) => save(name, await (await fetch(fromUri)).arrayBuffer(), true),
     save: (name, bytes) => save(name, bytes, false),

@@ -1,16 +1,19 @@
 import { toByteArray } from 'base64-js';
+import { inlinePhoto } from './documentPhoto';
 import type { ShrinkJpeg } from './shrinkJpeg.types';
 
-export const shrinkJpeg: ShrinkJpeg = async (base64, edge, quality) => {
-  const bitmap = await createImageBitmap(new Blob([new Uint8Array(toByteArray(base64))]));
+export const shrinkJpeg: ShrinkJpeg = async ({ file }, edge, quality) => {
+  const bitmap = await createImageBitmap(file as Blob);
   const scale = Math.min(1, edge / Math.max(bitmap.width, bitmap.height));
   const canvas = Object.assign(document.createElement('canvas'), {
     width: Math.ceil(bitmap.width * scale),
     height: Math.ceil(bitmap.height * scale),
   });
   const context = canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;
-  context.imageSmoothingQuality = 'high';
+  context.imageSmoothingQuality = 'medium';
   context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   bitmap.close();
-  return canvas.toDataURL('image/jpeg', quality).replace(/^.*?,/, '');
+  // toBlob would wait for the page to be idle.
+  const base64 = canvas.toDataURL('image/jpeg', quality).replace(/^.*?,/, '');
+  return { ...inlinePhoto(base64), file: new Blob([new Uint8Array(toByteArray(base64))]) };
 };

@@ -68,6 +68,9 @@ test('5,000 products, 2,000 quotations and queued photos are all readable after 
   expect(AsyncStorage.multiGet.mock.calls.flatMap(([keys]) => keys).length).toBeLessThan(200);
   expect([store.rows('products').length, store.rows('quotations').length]).toEqual([5000, 2000]);
   expect(await store.lookUp('quotations', quotations[1999].id)).toEqual({ state: 'ready', record: quotations[1999] });
-  expect([store.photos.uploadState(path).state, await store.photos.thumbBase64(path)]).toEqual(['waiting', '/9j/']);
+  expect([store.photos.uploadState(path).state, await store.photos.forDocument(path)]).toEqual([
+    'waiting',
+    { src: 'data:image/jpeg;base64,/9j/', bytes: 3 },
+  ]);
   expect(await store.photos.uri(path, 'full')).toContain(Paths.document.uri);
 });

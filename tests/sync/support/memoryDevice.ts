@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { inlinePhoto } from '@/platform/documentPhoto';
 import type { PhotoFiles } from '@/platform/photoFiles.types';
 import type { DeviceStorage, StoredChange } from '@/platform/storage.types';
 import type { OtherTabs } from '@/platform/tabs.types';
@@ -50,10 +51,12 @@ export class Disk {
 
   readonly openPhotoFiles = (folder: string): PhotoFiles => {
     const { files } = this;
-    const base64 = async (name: string): Promise<string | null> => files.get(folder + name)?.toString('base64') ?? null;
     const save = async (name: string, bytes: ArrayBuffer): Promise<void> => void files.set(folder + name, Buffer.from(bytes));
     return {
-      base64,
+      forDocument: async (name) => {
+        const bytes = files.get(folder + name);
+        return bytes ? inlinePhoto(bytes.toString('base64')) : null;
+      },
       save,
       uri: async (name) => (files.has(folder + name) ? `file:///${name}` : null),
       formFile: async (name) => {

@@ -1,34 +1,29 @@
-import { paintOf, type Sheet } from './sheet';
+import { paintOf, type Look } from './look';
+import type { Sheet } from './sheet';
 
 /** Traces the box, for a fill or a clip. */
-export function outline({ pdf }: Sheet, { x, y, width, height }: DOMRect, style: CSSStyleDeclaration): PDFKit.PDFDocument {
-  return pdf.roundedRect(x, y, width, height, parseFloat(style.borderTopLeftRadius));
+export function outline({ pdf }: Sheet, element: Element, { radius }: Look): PDFKit.PDFDocument {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return radius > 0 ? pdf.roundedRect(x, y, width, height, radius) : pdf.rect(x, y, width, height);
 }
 
-export function paintBackground(sheet: Sheet, element: Element, style: CSSStyleDeclaration): void {
-  const background = paintOf(style.backgroundColor);
-  if (background) outline(sheet, element.getBoundingClientRect(), style).fill(background.rgb);
-}
-
-export function paintBorders(sheet: Sheet, element: Element, style: CSSStyleDeclaration): void {
-  if (style.borderStyle === 'none') return;
+export function paintBorders({ pdf }: Sheet, element: Element, { borders }: Look): void {
+  if (borders.length === 0) return;
   const { x, y, width, height, right, bottom } = element.getBoundingClientRect();
-  for (const side of ['Top', 'Right', 'Bottom', 'Left'] as const) {
-    const thickness = parseFloat(style[`border${side}Width`]);
-    const paint = paintOf(style[`border${side}Color`]);
-    if (!thickness || !paint) continue;
-    if (side === 'Top' || side === 'Bottom') sheet.pdf.rect(x, side === 'Top' ? y : bottom - thickness, width, thickness);
-    else sheet.pdf.rect(side === 'Left' ? x : right - thickness, y, thickness, height);
-    sheet.pdf.fill(paint.rgb);
+  for (const { side, thickness, paint } of borders) {
+    if (side === 'Top' || side === 'Bottom') pdf.rect(x, side === 'Top' ? y : bottom - thickness, width, thickness);
+    else pdf.rect(side === 'Left' ? x : right - thickness, y, thickness, height);
+    pdf.fill(paint.rgb);
   }
 }
 
-/** As `object-fit: contain`. The JPEG goes in as it is, once however often it is shown. */
-export function paintImage({ pdf }: Sheet, image: HTMLImageElement): void {
-  if (image.naturalWidth === 0) return;
+/** As `object-fit: contain`. */
+export function paintImage({ pdf, pictures }: Sheet, image: HTMLImageElement): void {
+  const picture = pictures.get(image.dataset.src ?? '');
+  if (!picture) return;
   const { x, y, width, height } = image.getBoundingClientRect();
   const edge = image.clientLeft;
-  pdf.image(image.src, x + edge, y + edge, { fit: [width - 2 * edge, height - 2 * edge], align: 'center', valign: 'center' });
+  pdf.image(picture, x + edge, y + edge, { fit: [width - 2 * edge, height - 2 * edge], align: 'center', valign: 'center' });
 }
 
 /** Stroked paths in a square view box. */

@@ -1,6 +1,7 @@
 import { paintDeviceText } from './deviceText';
 import type { EmbeddedFace } from './faces';
-import { paintOf, type Sheet } from './sheet';
+import type { Look } from './look';
+import type { Sheet } from './sheet';
 
 /** Part of a line in one font. With no face, the device's own fonts draw it. */
 interface Run {
@@ -38,22 +39,20 @@ function withActualText(pdf: PDFKit.PDFDocument, text: string, draw: () => void)
 }
 
 /** One line of text, where the browser put it. */
-export function paintLine(sheet: Sheet, node: Text, style: CSSStyleDeclaration): void {
+export function paintLine(sheet: Sheet, node: Text, { ink, font }: Look): void {
   const { pdf, view } = sheet;
-  const weight = Number(style.fontWeight);
+  const { size, weight } = font;
   const faces = sheet.faces.filter(({ lightest, heaviest }) => lightest <= weight && weight <= heaviest);
   const [main] = faces;
-  const paint = paintOf(style.color);
-  if (!main || !paint) return;
+  if (!main || !ink) return;
   const options: PDFKit.Mixins.TextOptions = {
     lineBreak: false,
     baseline: 'alphabetic',
-    characterSpacing: parseFloat(style.letterSpacing) || 0,
-    features: style.fontVariantNumeric === 'tabular-nums' ? ['tnum'] : undefined,
+    characterSpacing: font.spacing,
+    features: font.tabular ? ['tnum'] : undefined,
   };
-  const size = parseFloat(style.fontSize);
   const range = view.document.createRange();
-  pdf.fillColor(paint.rgb).fontSize(size);
+  pdf.fillColor(ink.rgb).fontSize(size);
   for (const { start, text, face } of runsOf(node.data, faces)) {
     range.setStart(node, start);
     range.setEnd(node, start + text.length);
@@ -62,6 +61,6 @@ export function paintLine(sheet: Sheet, node: Text, style: CSSStyleDeclaration):
     const write = (shown: string): void => void pdf.font((face ?? main).font as never).text(shown, box.x, baseline, options);
     if (face === main) write(text);
     else withActualText(pdf, text, () => write(face ? text : '\xA0'));
-    if (!face) paintDeviceText(sheet, text, box, baseline, style);
+    if (!face) paintDeviceText(sheet, text, box, baseline, view.getComputedStyle(node.parentElement as Element));
   }
 }

@@ -1,3 +1,4 @@
+import type { DocumentPhoto } from '@/platform/documentPhoto';
 import { shrinkJpeg } from '@/platform/shrinkJpeg';
 
 const PHOTO_WAIT_MS = 10_000;
@@ -16,48 +17,44 @@ const REMEMBERED_PHOTOS = 200;
 
 /** The part of the store that is needed. */
 interface PhotoSource {
-  photos: { thumbBase64(path: string): Promise<string | null> };
+  photos: { forDocument(path: string): Promise<DocumentPhoto | null> };
   status(): { offline: boolean };
 }
 
-/** Stored photos never change, so those that were read and shrunk for a preview serve the PDF too. They go with their store. */
-const remembered = new WeakMap<PhotoSource, Map<string, string>>();
+/** Stored photos never change, so those that were shrunk for a preview serve the PDF too. They go with their store. */
+const remembered = new WeakMap<PhotoSource, Map<string, DocumentPhoto>>();
 
 export interface PhotoProgress {
   done: number;
   total: number;
 }
 
-function bytesOf(base64: string): number {
-  return (base64.length * 3) / 4;
-}
-
-async function withinBudget(thumb: string, budget: number): Promise<string> {
+async function withinBudget(thumb: DocumentPhoto, budget: number): Promise<DocumentPhoto> {
   let jpeg = thumb;
   for (const [edge, quality] of STEPS) {
-    if (bytesOf(jpeg) > budget) jpeg = await shrinkJpeg(thumb, edge, quality);
+    if (jpeg.bytes > budget) jpeg = await shrinkJpeg(thumb, edge, quality);
   }
   return jpeg;
 }
 
-/** Small JPEGs in base64 by path: those that could be had within ten seconds. Offline, nothing is waited for. */
+/** Small JPEGs by path: those that could be had within ten seconds. Offline, nothing is waited for. */
 export async function gatherPhotos(
   paths: readonly string[],
   source: PhotoSource,
   onProgress: (progress: PhotoProgress) => void,
-): Promise<Map<string, string>> {
+): Promise<Map<string, DocumentPhoto>> {
   const budget = PHOTO_BYTES / Math.min(paths.length, BUDGETED_PHOTOS);
-  const known = remembered.get(source) ?? new Map<string, string>();
-  const thumbs = new Map<string, string>();
+  const known = remembered.get(source) ?? new Map<string, DocumentPhoto>();
+  const thumbs = new Map<string, DocumentPhoto>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let waiting = true;
 
   async function fetchThumb(path: string): Promise<void> {
-    let thumb = known.get(path) ?? (await source.photos.thumbBase64(path));
+    let thumb = known.get(path) ?? (await source.photos.forDocument(path));
     // A colleague's photo may still be on its way to the server.
     while (!thumb && waiting && !source.status().offline) {
       await new Promise((resolve) => setTimeout(resolve, ASK_AGAIN_MS));
-      thumb = await source.photos.thumbBase64(path);
+      thumb = await source.photos.forDocument(path);
     }
     if (!thumb || !waiting) return;
     thumbs.set(path, thumb);
@@ -75,6 +72,7 @@ export async function gatherPhotos(
     [...thumbs].map(async ([path, thumb]) => [path, await withinBudget(thumb, budget)] as const),
   );
   const photos = new Map(fitted.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : [])));
-  remembered.set(source, new Map([...known, ...photos].slice(-REMEMBERED_PHOTOS)));
+  const shrunk = [...photos].filter(([path, photo]) => photo !== thumbs.get(path));
+  remembered.set(source, new Map([...known, ...shrunk].slice(-REMEMBERED_PHOTOS)));
   return photos;
 }

@@ -19,8 +19,8 @@ export async function pagesOf(quotation: Quotation, job: PagesJob): Promise<Quot
 }
 
 export async function pdfOf(quotation: Quotation, job: PagesJob): Promise<MadePdf> {
-  const { html, pageSize, fileName, missingPhotos } = await pagesOf(quotation, job);
-  return { file: await makePdf(html, pageSize, fileName), fileName, missingPhotos };
+  const pages = await pagesOf(quotation, job);
+  return { file: await makePdf(pages), fileName: pages.fileName, missingPhotos: pages.missingPhotos };
 }
 
 export function missingPhotosNote(count: number): string | null {

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { RETRY_MS, PULL_EVERY_MS } from '@/config/sync';
+import type { DocumentPhoto } from '@/platform/documentPhoto';
 import type { PhotoFiles } from '@/platform/photoFiles.types';
 import type { MediaApi } from '@/services/api/media';
 import type { Replica } from './replica';
@@ -52,8 +53,8 @@ export class Photos implements PhotoLibrary {
     );
   }
 
-  async thumbBase64(path: string): Promise<string | null> {
-    const read = (): Promise<string | null> => this.files.base64(photoFileName(path, 'thumb')).catch(() => null);
+  async forDocument(path: string): Promise<DocumentPhoto | null> {
+    const read = (): Promise<DocumentPhoto | null> => this.files.forDocument(photoFileName(path, 'thumb')).catch(() => null);
     return (await read()) ?? ((await this.uri(path, 'thumb')) ? read() : null);
   }
 

@@ -6,6 +6,7 @@ import type { ProductInput, ProductPatch } from '@quotation/domain/schemas/produ
 import type { PurchaseOrderInput, PurchaseOrderPatch } from '@quotation/domain/schemas/purchaseOrder';
 import type { QuotationInput, QuotationPatch } from '@quotation/domain/schemas/quotation';
 import type { ShopPatch } from '@quotation/domain/schemas/shop';
+import type { DocumentPhoto } from '@/platform/documentPhoto';
 
 /** Quotations and orders are listed without their lines, which stay on disk until one is opened. */
 export type LinedResource = 'quotations' | 'purchase-orders';
@@ -50,8 +51,8 @@ export interface PhotoLibrary {
   knownUri(path: string, size: PhotoSize): string | null;
   /** Calls `listener` once the URI is known, however many tries that takes. Returns the way to stop. */
   watch(path: string, size: PhotoSize, listener: () => void): () => void;
-  /** The thumbnail's JPEG bytes in base64, for documents. Null when it cannot be had now. */
-  thumbBase64(path: string): Promise<string | null>;
+  /** The thumbnail. Null when it cannot be had now. */
+  forDocument(path: string): Promise<DocumentPhoto | null>;
   uploadState(path: string): WriteState;
   retry(path: string): void;
   /** Gives up on a failed upload. */

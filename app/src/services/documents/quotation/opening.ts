@@ -47,7 +47,7 @@ function letterhead({ quotation, shop, date }: Printable, photos: PhotoSet): Blo
     textLine('body', showDate(date)),
   ];
   return block(Math.max(heightOf(details), heightOf(identity), logo ? LOGO.height : 0), 'row', [
-    logo && html`<img class="logo" alt="" src="data:image/jpeg;base64,${logo}" />`,
+    logo && html`<img class="logo" alt="" src="${logo.src}" />`,
     cell(details, 'wide'),
     cell(identity, 'right', numberWidth),
   ]);

@@ -1,7 +1,7 @@
 import type { Quotation } from '@quotation/domain/records/quotation';
 import type { Shop } from '@quotation/domain/records/shop';
 import { dayOf } from '@quotation/domain/shopTime';
-import type { PageSize } from '@/platform/print.types';
+import type { PdfSource } from '@/platform/pdf.types';
 import type { ShopStore } from '@/services/sync/types';
 import { A4 } from '../htmlDocument';
 import { gatherPhotos } from '../photoSet';
@@ -10,10 +10,7 @@ import { quotationHtml } from './quotationHtml';
 
 export type PdfStep = { waitingFor: 'photos'; done: number; total: number } | { waitingFor: 'number' | 'pages' };
 
-export interface QuotationPages {
-  html: string;
-  pageSize: PageSize;
-  fileName: string;
+export interface QuotationPages extends PdfSource {
   missingPhotos: number;
 }
 
@@ -40,6 +37,7 @@ export async function quotationPages(
   printable.quotation = { ...quotation, number: store.row('quotations', quotation.id)?.number ?? quotation.number };
   return {
     html: await quotationHtml(printable, photos),
+    photos: [...photos.values()],
     pageSize: A4,
     fileName: `${titleOf(printable)}.pdf`,
     missingPhotos: paths.length - photos.size,

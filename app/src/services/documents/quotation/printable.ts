@@ -5,6 +5,7 @@ import type { Quotation } from '@quotation/domain/records/quotation';
 import { reachedAt } from '@quotation/domain/records/quotationStatus';
 import type { Letterhead } from '@quotation/domain/records/shop';
 import { dayOf } from '@quotation/domain/shopTime';
+import type { DocumentPhoto } from '@/platform/documentPhoto';
 
 /** All that the pages say. One that is still a draft is marked as such. */
 export interface Printable {
@@ -15,8 +16,8 @@ export interface Printable {
   date: CalendarDate;
 }
 
-/** JPEGs in base64 by their path. A photo that is not here prints as a placeholder. */
-export type PhotoSet = ReadonlyMap<string, string>;
+/** By path. A photo that is not here prints as a placeholder. */
+export type PhotoSet = ReadonlyMap<string, DocumentPhoto>;
 
 /** A sent quotation prints what was frozen with it. Only a draft takes the shop, the customer and the date as they are now. */
 export function printableOf(quotation: Quotation, now: Omit<Printable, 'quotation'>): Printable {

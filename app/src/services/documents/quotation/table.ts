@@ -47,7 +47,7 @@ function band(name: Block[], aside: string): Block {
 
 function photoOf(path: string, photos: PhotoSet): Markup {
   const jpeg = photos.get(path);
-  return jpeg ? html`<img class="photo" alt="" src="data:image/jpeg;base64,${jpeg}" />` : PLACEHOLDER;
+  return jpeg ? html`<img class="photo" alt="" src="${jpeg.src}" />` : PLACEHOLDER;
 }
 
 /** What explains the working: `8% added for wastage · 2 pieces, 15.5 sq ft per box`. */

@@ -1,3 +1,0 @@
-declare module 'pdfkit/output' {
-  export function toBlob(document: PDFKit.PDFDocument): Promise<Blob>;
-}
