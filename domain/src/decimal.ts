@@ -16,7 +16,7 @@ export const divideUpToWhole: Division = division(0, Big.roundUp);
 
 export const ZERO: Big = new Big(0);
 export const ONE: Big = new Big(1);
-const HUNDREDTH: Big = new Big('0.01');
+export const HUNDREDTH: Big = new Big('0.01');
 
 export function roundMoney(value: Big): Big {
   return value.round(2, Big.roundHalfUp);
@@ -45,7 +45,7 @@ export function sumMoney(amounts: readonly number[]): number {
 }
 
 /** Hundredths of the currency, for integer columns and sums. */
-export function toMinorUnits(amount: number): number {
+export function toMinorUnits(amount: Big.BigSource): number {
   return plain(new Big(amount).times(100));
 }
 

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { boxesSold, quantityOf, type AreaTerms, type Quantity } from './area';
-import { divideToMoney, ONE, percentFactor, plain, roundMoney, roundWhole, ZERO } from './decimal';
+import { divideToMoney, HUNDREDTH, ONE, percentFactor, plain, roundMoney, roundWhole, toMinorUnits, ZERO } from './decimal';
 import { invalid } from './errors';
 import { LIMITS } from './limits';
 
@@ -15,7 +15,10 @@ export interface PriceTerms extends AreaTerms {
 export interface LineFigures extends Quantity {
   taxRate: number;
   lineTotal: Big;
-  gross: Big;
+  /** The line total in hundredths, which add up exactly, and far faster than decimals. */
+  minor: number;
+  /** The same with its tax, for a line whose price includes it. */
+  minorWithTax?: number;
 }
 
 export interface FooterTerms {
@@ -38,10 +41,9 @@ export function figureLine(line: PriceTerms, quotationTaxPct: number): LineFigur
   const { qty, boxes } = quantityOf(line);
   const taxRate = line.taxPct ?? quotationTaxPct;
   const amount = new Big(qty).times(line.unitPrice).times(percentFactor(-(line.lineDiscountPct ?? 0)));
-  const withTax = percentFactor(taxRate);
-  if (line.priceIncludesTax) return { qty, boxes, taxRate, lineTotal: divideToMoney(amount, withTax), gross: roundMoney(amount) };
-  const lineTotal = roundMoney(amount);
-  return { qty, boxes, taxRate, lineTotal, gross: lineTotal.times(withTax) };
+  const lineTotal = line.priceIncludesTax ? divideToMoney(amount, percentFactor(taxRate)) : roundMoney(amount);
+  const minorWithTax = line.priceIncludesTax ? toMinorUnits(roundMoney(amount)) : undefined;
+  return { qty, boxes, taxRate, lineTotal, minor: toMinorUnits(lineTotal), minorWithTax };
 }
 
 /** The price of one unit before tax, shown beside a tax-inclusive price. */
@@ -57,12 +59,21 @@ interface Sums {
   byRate: Map<number, Big>;
 }
 
+/** Exact up to 90 times the limit of a total. */
 function sumLines(lines: readonly LineFigures[]): Sums {
+  const minors = new Map<number, { net: number; untaxed: number; taxed: number }>();
+  for (const { taxRate, minor, minorWithTax } of lines) {
+    const sums = minors.get(taxRate) ?? { net: 0, untaxed: 0, taxed: 0 };
+    minors.set(taxRate, sums);
+    sums.net += minor;
+    if (minorWithTax === undefined) sums.untaxed += minor;
+    else sums.taxed += minorWithTax;
+  }
   const byRate = new Map<number, Big>();
   let gross = ZERO;
-  for (const line of lines) {
-    byRate.set(line.taxRate, line.lineTotal.plus(byRate.get(line.taxRate) ?? ZERO));
-    gross = gross.plus(line.gross);
+  for (const [rate, { net, untaxed, taxed }] of minors) {
+    byRate.set(rate, HUNDREDTH.times(net));
+    gross = gross.plus(percentFactor(rate).times(untaxed).plus(taxed).times(HUNDREDTH));
   }
   return { subtotal: [...byRate.values()].reduce((sum, part) => sum.plus(part), ZERO), gross, byRate };
 }
