@@ -27,6 +27,20 @@ test.each([
   expect(findProducts(products, query, filter).map(({ name }) => name)).toEqual(names);
 });
 
+test('a long list shows at once, and a search finds its last row before and after the rest is prepared', async () => {
+  vi.useFakeTimers();
+  const rows = Array.from({ length: 1000 }, (_, n) => ({ name: `row ${1000 + n}` }));
+  const textOf = vi.fn(({ name }: { name: string }) => name);
+  expect(rowSearch(textOf)(rows, '1999 row')).toEqual([{ name: 'row 1999' }]);
+  const search = rowSearch(textOf.mockClear());
+  expect(search(rows, '')).toEqual(rows);
+  expect(textOf.mock.calls.length).toBeLessThan(rows.length);
+  await vi.runAllTimersAsync();
+  expect(textOf).toHaveBeenCalledTimes(rows.length);
+  expect(search(rows, '1999 row')).toEqual([{ name: 'row 1999' }]);
+  vi.useRealTimers();
+});
+
 test("a row's text is worked out once, and again only when the row changes", () => {
   const textOf = vi.fn(({ name }: { name: string }) => name);
   const search = rowSearch(textOf);

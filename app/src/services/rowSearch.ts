@@ -1,17 +1,19 @@
 import { matchesAll, queryWords } from '@quotation/domain/search';
 
-interface Entry<T> {
-  row: T;
-  text: string;
-  name: string;
+/** A few milliseconds of work on a phone. */
+const ROWS_A_STEP = 250;
+
+interface Index<T> {
+  sorted: readonly T[];
+  /** Of the first rows, and in time of all. */
+  texts: string[];
 }
 
 export type RowSearch<T> = (rows: readonly T[], query: string) => readonly T[];
 
-function byName<T>(a: Entry<T>, b: Entry<T>): number {
-  // localeCompare takes seconds on Hermes for a large catalogue.
-  if (a.name !== b.name) return a.name < b.name ? -1 : 1;
-  return a.text < b.text ? -1 : Number(a.text > b.text);
+// localeCompare takes seconds on Hermes for a large catalogue.
+function compare(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
 }
 
 /**
@@ -19,23 +21,47 @@ function byName<T>(a: Entry<T>, b: Entry<T>): number {
  * component: it remembers each row's text and each list's order for as long as they keep their identity.
  */
 export function rowSearch<T extends { name: string }>(textOf: (row: T) => string): RowSearch<T> {
-  const entries = new WeakMap<T, Entry<T>>();
-  const lists = new WeakMap<readonly T[], Entry<T>[]>();
+  const knownTexts = new WeakMap<T, string>();
+  const indexes = new WeakMap<readonly T[], Index<T>>();
 
-  function entryOf(row: T): Entry<T> {
-    const known = entries.get(row);
-    if (known) return known;
-    const entry = { row, text: textOf(row), name: row.name.toLowerCase() };
-    entries.set(row, entry);
-    return entry;
+  function knownText(row: T): string {
+    const text = knownTexts.get(row) ?? textOf(row);
+    knownTexts.set(row, text);
+    return text;
+  }
+
+  function addTexts({ sorted, texts }: Index<T>, most: number): void {
+    for (const row of sorted.slice(texts.length, texts.length + most)) texts.push(knownText(row));
+  }
+
+  /** The list shows before its texts are ready, and they usually are by the first key. */
+  function prepare(index: Index<T>): void {
+    addTexts(index, ROWS_A_STEP);
+    if (index.texts.length < index.sorted.length) setTimeout(() => prepare(index));
+  }
+
+  function indexOf(rows: readonly T[]): Index<T> {
+    const named = rows.map((row) => ({ row, name: row.name.toLowerCase() }));
+    named.sort((a, b) => compare(a.name, b.name) || compare(knownText(a.row), knownText(b.row)));
+    const index = { sorted: named.map(({ row }) => row), texts: [] };
+    indexes.set(rows, index);
+    prepare(index);
+    return index;
   }
 
   return (rows, query) => {
-    const sorted = lists.get(rows) ?? rows.map(entryOf).sort(byName);
-    lists.set(rows, sorted);
+    const index = indexes.get(rows) ?? indexOf(rows);
     const words = queryWords(query);
+    if (words.length === 0) return index.sorted;
+    addTexts(index, Infinity);
+    const { sorted, texts } = index;
+    // The longest word rules out most rows, for the price of one call each.
+    const longest = words.reduce((a, b) => (b.length > a.length ? b : a));
     const found: T[] = [];
-    for (const { row, text } of sorted) if (matchesAll(text, words)) found.push(row);
+    for (let at = 0; at < texts.length; at++) {
+      const text = texts[at] as string;
+      if (text.includes(longest) && (words.length === 1 || matchesAll(text, words))) found.push(sorted[at] as T);
+    }
     return found;
   };
 }
