@@ -56,7 +56,8 @@ export function LineList(): ReactElement {
   const wide = useIsWide();
   const outline = useEditorState((state) => state.outline);
   const hasRooms = outline.some(({ room }) => room !== null);
-  const drawn = useDrawnLines(outline.flatMap(({ ids }) => ids));
+  const allIds = outline.flatMap(({ ids }) => ids);
+  const drawn = useDrawnLines(allIds);
   const findProducts = (): void =>
     editor.show(wide ? { wanted: 'catalogue' } : { openLineId: null, sheets: [{ kind: 'products' }] });
   return (
@@ -71,7 +72,7 @@ export function LineList(): ReactElement {
         {outline.map(({ room, ids }) => (
           <View key={room ?? ''} style={styles.flow} {...(hasRooms && { role: 'region', 'aria-label': roomTitle(room) })}>
             {hasRooms && <RoomHeading room={room} onAdd={findProducts} />}
-            {ids.map((id) => drawn.has(id) && <LineRow key={id} id={id} amongMany={drawn.size > MANY_LINES} />)}
+            {ids.map((id) => drawn.has(id) && <LineRow key={id} id={id} amongMany={allIds.length > MANY_LINES} />)}
           </View>
         ))}
       </View>

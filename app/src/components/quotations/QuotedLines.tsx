@@ -28,7 +28,7 @@ function pricingText(line: QuoteLine, { taxPct, currency }: Pricing): string {
   return parts.filter(Boolean).join(', ');
 }
 
-function QuotedLine({ line, ...pricing }: Pricing & { line: QuoteLine }): ReactElement {
+const QuotedLine = memo(function QuotedLine({ line, ...pricing }: Pricing & { line: QuoteLine }): ReactElement {
   const specs = showSpecs(line);
   const working = showWorking(line);
   return (
@@ -59,7 +59,7 @@ function QuotedLine({ line, ...pricing }: Pricing & { line: QuoteLine }): ReactE
       </HStack>
     </Card>
   );
-}
+});
 
 /** Read-only lines under their own headings: a room each, with its subtotal, or else "Items". */
 export const QuotedLines = memo(function QuotedLines({

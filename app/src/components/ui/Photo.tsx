@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { palette, radii } from '@/constants/theme';
 import { usePhoto } from '@/hooks/usePhoto';
 import { Icon, type IconName } from './Icon';
+import { sharedStyle } from './sharedStyle';
 
 interface PhotoProps {
   path: string | null | undefined;
@@ -21,7 +22,7 @@ export function Photo({ path, size = 44, full, label = '', placeholder = 'image-
   const thumb = usePhoto(path, 'thumb');
   const uri = usePhoto(full ? path : null, 'full') ?? thumb;
   return (
-    <View style={[styles.frame, !full && { width: size, height: size }, style]}>
+    <View style={[styles.frame, !full && sharedStyle(`square ${size}`, { width: size, height: size }), style]}>
       {uri ? (
         // The device's own store is the cache, and is emptied on signing out.
         <Image

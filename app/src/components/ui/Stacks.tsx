@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { palette, space } from '@/constants/theme';
+import { sharedStyle } from './sharedStyle';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -13,13 +14,19 @@ interface StackProps extends ViewProps {
 
 export function VStack({ gap = space.md, align, justify, wrap, grow, style, ...rest }: StackProps): ReactElement {
   const layout: ViewStyle = { gap, alignItems: align, justifyContent: justify, flexWrap: wrap ? 'wrap' : undefined };
-  return <View {...rest} style={[layout, grow && { flex: 1, minWidth: 0 }, style]} />;
+  return <View {...rest} style={[sharedStyle(`stack ${gap} ${align} ${justify} ${wrap}`, layout), grow && styles.grow, style]} />;
 }
 
 export function HStack({ gap = space.sm, align = 'center', style, ...rest }: StackProps): ReactElement {
-  return <VStack {...rest} gap={gap} align={align} style={[{ flexDirection: 'row' }, style]} />;
+  return <VStack {...rest} gap={gap} align={align} style={[styles.row, style]} />;
 }
 
 export function Hairline(): ReactElement {
-  return <View style={{ height: 1, backgroundColor: palette.hairline }} />;
+  return <View style={styles.hairline} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  grow: { flex: 1, minWidth: 0 },
+  hairline: { height: 1, backgroundColor: palette.hairline },
+});

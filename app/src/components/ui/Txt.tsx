@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { palette, typeScale } from '@/constants/theme';
+import { sharedStyle } from './sharedStyle';
 
 export interface TxtProps extends TextProps {
   variant?: keyof typeof typeScale;
@@ -17,7 +18,12 @@ export function Txt({ variant = 'body', color, align, grow, style, ...rest }: Tx
     <Text
       maxFontSizeMultiplier={1.6}
       {...rest}
-      style={[variants[variant], { color: ink, textAlign: align }, grow && styles.grow, style]}
+      style={[
+        variants[variant],
+        sharedStyle(`text ${ink} ${align}`, { color: ink, textAlign: align }),
+        grow && styles.grow,
+        style,
+      ]}
     />
   );
 }
