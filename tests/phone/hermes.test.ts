@@ -28,3 +28,22 @@ test("the phones' engine prices every case, and reads and shows numbers as Node 
     words: ['creme', '600x1200'],
   });
 });
+
+test("the phones' engine checks input with the server's schemas", async () => {
+  const result = await runOnHermes(`
+    import { parseInput } from '@quotation/domain/schemas/parse';
+    import { customerPatchSchema } from '@quotation/domain/schemas/customer';
+    import { quotationPatchSchema } from '@quotation/domain/schemas/quotation';
+    let refusal;
+    try {
+      parseInput(customerPatchSchema, { name: ' ', email: 'asha@' });
+    } catch (error) {
+      refusal = error.fieldErrors;
+    }
+    print(JSON.stringify({ refusal, house: parseInput(quotationPatchSchema, ${JSON.stringify(house.quotation)}) }));`);
+
+  expect(result).toMatchObject({
+    refusal: { name: 'Name is required', email: expect.stringMatching(/e-mail/i) },
+    house: house.quotation,
+  });
+});
