@@ -3,7 +3,7 @@ import type { LengthUnit } from '@quotation/domain/measure';
 import type { LineInput } from '@quotation/domain/records/line';
 
 // A working copy holds text as it was typed, so that a half-typed or wrong value survives a reload too.
-// It is stored as it is: a change to these types needs a new format version in WorkingCopies.ts.
+// It is stored as it is: any change to these types but a new optional field needs a new format version in WorkingCopies.ts.
 
 /** What the amount of a line counts. */
 export type EntryUnit = 'qty' | 'sqft' | 'sqm';
