@@ -27,15 +27,19 @@
       #root:empty {
         background: url('/app/icon-192.png') center / 72px no-repeat;
       }
-      /* Text fields draw their own ring, so this must not outrank their style. */
       /* The navigators hide a screen with display: none, in which its list would measure 0 and lose its place. */
       #root div[style*='display: none'] {
         display: flex !important;
         visibility: hidden;
       }
+      /* Text fields draw their own ring, so this must not outrank their style. */
       :where(:focus-visible) {
         outline: 2px solid #1d4ed8;
         outline-offset: -2px;
+      }
+      /* A white line inside the ring, which alone is lost on green and on black. */
+      :is(button, [role='tab']):focus-visible {
+        box-shadow: inset 0 0 0 4px #ffffff !important;
       }
     </style>
   </head>
