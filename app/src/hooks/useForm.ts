@@ -1,15 +1,22 @@
 import type { FieldErrors } from '@quotation/domain/errors';
 import type { NumberKind } from '@quotation/domain/numberRules';
 import { readNumber } from '@quotation/domain/typedNumber';
-import { useState } from 'react';
+import { useState, type RefCallback } from 'react';
+import type { TextInput } from 'react-native';
 import { problemOf } from '@/services/problemOf';
-import { showToast } from '@/services/prompts';
 import { useAction } from './useAction';
 
 type TextKey<V> = { [K in keyof V]: V[K] extends string ? (string extends V[K] ? K : never) : never }[keyof V] & string;
 
 /** Reads a typed number. Blank gives null. Bad text gives NaN, which every schema refuses, and marks its field. */
 export type NumberReader<V> = (name: TextKey<V>, kind: NumberKind, label: string) => number | null;
+
+interface BoundText {
+  value: string;
+  onChangeText: (text: string) => void;
+  error: string | undefined;
+  ref: RefCallback<TextInput> | undefined;
+}
 
 export interface Form<V> {
   values: V;
@@ -23,9 +30,19 @@ export interface Form<V> {
   dirty: boolean;
   set: <K extends keyof V & string>(name: K, value: V[K]) => void;
   /** Props for a TextField or NumberField. */
-  text: (name: TextKey<V>) => { value: string; onChangeText: (text: string) => void; error: string | undefined };
-  /** Runs `save`, and puts a refusal's messages on their fields. True on success. */
+  text: (name: TextKey<V>) => BoundText;
+  /** Runs `save`, puts a refusal's messages on their fields, and goes to the first of them. True on success. */
   submit: (save: (values: V, number: NumberReader<V>) => Promise<unknown>) => Promise<boolean>;
+}
+
+/** React hands out refs from the top of the screen down. Taking the focus scrolls a field into sight. */
+function focusFirstOnly(): RefCallback<TextInput> {
+  let taken = false;
+  return (input) => {
+    if (!input || taken) return;
+    taken = true;
+    input.focus();
+  };
 }
 
 /** Name the fields as the record does. The rules are the shared schemas', which run when the form saves. */
@@ -35,6 +52,7 @@ export function useForm<V extends object>(opening: V): Form<V> {
   const [values, setValues] = useState(opening);
   const [errors, setErrors] = useState<FieldErrors>({});
   const [failure, setFailure] = useState<string | null>(null);
+  const [markedRef, setMarkedRef] = useState<RefCallback<TextInput>>();
   const { busy, run } = useAction();
 
   const change = (name: string, value: unknown): void => {
@@ -52,11 +70,9 @@ export function useForm<V extends object>(opening: V): Form<V> {
     const showRefusal = (error: unknown): void => {
       const { message, fieldErrors } = problemOf(error);
       const all = { ...fieldErrors, ...unreadable };
-      const marked = Object.keys(all).filter((field) => field in values);
       setErrors(all);
-      setFailure(marked.length === 0 ? message : null);
-      // The field may be scrolled out of sight.
-      if (marked.length > 0) showToast(`Check the marked ${marked.length === 1 ? 'field' : 'fields'}`, { tone: 'problem' });
+      setMarkedRef(() => focusFirstOnly());
+      setFailure(Object.keys(all).some((field) => field in values) ? null : message);
     };
     return run(async () => {
       setFailure(null);
@@ -74,7 +90,12 @@ export function useForm<V extends object>(opening: V): Form<V> {
     busy,
     dirty: JSON.stringify(values) !== JSON.stringify(saved),
     set: change,
-    text: (name) => ({ value: String(values[name]), onChangeText: (text) => change(name, text), error: errors[name] }),
+    text: (name) => ({
+      value: String(values[name]),
+      onChangeText: (text) => change(name, text),
+      error: errors[name],
+      ref: errors[name] ? markedRef : undefined,
+    }),
     submit,
   };
 }
