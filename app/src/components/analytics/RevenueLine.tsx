@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { palette, typeScale } from '@/constants/theme';
 
@@ -16,6 +17,8 @@ interface RevenueLineProps {
 }
 
 export function RevenueLine({ values, axis, width, height }: RevenueLineProps): ReactElement {
+  // The axis has a fixed width, and would cut larger labels short.
+  const fontSize = typeScale.meta.fontSize / useWindowDimensions().fontScale;
   const plot = width - AXIS_WIDTH;
   return (
     <LineChart
@@ -34,7 +37,7 @@ export function RevenueLine({ values, axis, width, height }: RevenueLineProps): 
       noOfSections={axis.labels.length - 1}
       yAxisLabelTexts={axis.labels}
       yAxisLabelWidth={AXIS_WIDTH}
-      yAxisTextStyle={{ ...typeScale.meta, color: palette.inkMuted }}
+      yAxisTextStyle={{ fontFamily: typeScale.meta.fontFamily, fontSize, color: palette.inkMuted }}
       yAxisThickness={0}
       xAxisColor={palette.fieldEdge}
       xAxisLabelsHeight={0}

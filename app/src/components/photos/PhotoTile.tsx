@@ -47,12 +47,14 @@ export function PhotoTile({ path, name, onRemove, place }: PhotoTileProps): Reac
       </Tappable>
       {place === 'first' && (
         <View style={styles.caption}>
-          <Txt variant="meta">On quotations</Txt>
+          <Txt variant="meta" maxFontSizeMultiplier={1}>
+            On quotations
+          </Txt>
         </View>
       )}
       {typeof place === 'object' && (
         <Tappable label={`Make first: ${name}`} onPress={place.onMakeFirst} style={styles.caption}>
-          <Txt variant="meta" color={palette.accent}>
+          <Txt variant="meta" color={palette.accent} maxFontSizeMultiplier={1.3}>
             Make first
           </Txt>
         </Tappable>

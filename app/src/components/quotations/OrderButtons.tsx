@@ -1,6 +1,7 @@
 import type { Quotation } from '@quotation/domain/records/quotation';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { HStack } from '@/components/ui/Stacks';
 import { useAction } from '@/hooks/useAction';
@@ -19,9 +20,9 @@ export function OrderButtons({ quotation }: { quotation: Quotation }): ReactElem
   const create = async (): Promise<void> =>
     open((await store.create('purchase-orders', { id: newId(), quotationId: quotation.id })).id);
   return (
-    <HStack align="stretch">
+    <HStack wrap align="stretch">
       <Button
-        grow
+        style={styles.button}
         icon={purchaseOrderId ? undefined : 'cart-outline'}
         title="Create purchase order"
         busy={busy}
@@ -29,8 +30,15 @@ export function OrderButtons({ quotation }: { quotation: Quotation }): ReactElem
         onPress={() => void run(create)}
       />
       {purchaseOrderId !== null && (
-        <Button kind="outline" title={`Open ${order?.number ?? 'the order'}`} onPress={() => open(purchaseOrderId)} />
+        <Button
+          kind="outline"
+          style={styles.button}
+          title={`Open ${order?.number ?? 'the order'}`}
+          onPress={() => open(purchaseOrderId)}
+        />
       )}
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -1,13 +1,13 @@
 import { showMoney } from '@quotation/domain/money';
-import { showDocumentNumber } from '@quotation/domain/numbering';
 import { statusOn } from '@quotation/domain/records/quotationStatus';
 import { showDay } from '@quotation/domain/shopTime';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { WriteMark } from '@/components/sync/WriteMark';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Hairline, HStack } from '@/components/ui/Stacks';
+import { CardFact } from '@/components/ui/CardFact';
+import { NumberRow } from '@/components/ui/NumberHeading';
+import { Hairline, Spread } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
 import { useQuotationParties } from '@/hooks/useQuotationParties';
@@ -32,30 +32,25 @@ export function QuotationListCard({ quotation }: { quotation: Row<'quotations'> 
 
   return (
     <Card onPress={open} gap={space.sm}>
-      <HStack>
-        <Txt grow variant="amount" numberOfLines={1} color={quotation.number ? palette.accent : palette.inkMuted}>
-          {showDocumentNumber(quotation.number)}
-        </Txt>
+      <NumberRow number={quotation.number}>
         <QuotationStatusPill status={statusOn(quotation, today)} />
-      </HStack>
+      </NumberRow>
       <Hairline />
-      <HStack>
-        <Icon name="person-outline" size={16} />
-        <Txt grow numberOfLines={1} color={customer ? palette.ink : palette.inkMuted}>
+      <Spread>
+        <CardFact icon="person-outline" color={customer ? palette.ink : palette.inkMuted}>
           {customer?.name ?? 'No customer yet'}
-        </Txt>
+        </CardFact>
         <ExpiryMark quotation={quotation} />
-      </HStack>
+      </Spread>
       <Hairline />
-      <HStack>
-        <Icon name="calendar-outline" size={16} />
-        <Txt grow variant="meta">
+      <Spread>
+        <CardFact icon="calendar-outline" variant="meta">
           {showDay(quotation.createdAt, shop.timeZone)}
-        </Txt>
+        </CardFact>
         <Txt variant="amount" color={palette.accent}>
           {showMoney(quotation.total, shop.currency)}
         </Txt>
-      </HStack>
+      </Spread>
       <WriteMark compact resource="quotations" id={quotation.id} />
     </Card>
   );

@@ -7,10 +7,11 @@ import type { ReactElement } from 'react';
 import { ContactFacts } from '@/components/customers/ContactFacts';
 import { Card } from '@/components/ui/Card';
 import { IconFact } from '@/components/ui/Facts';
+import { LargeFigure } from '@/components/ui/Figures';
 import { NumberHeading } from '@/components/ui/NumberHeading';
-import { Hairline, HStack, VStack } from '@/components/ui/Stacks';
+import { Hairline, Spread, VStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
-import { palette, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useQuotationParties } from '@/hooks/useQuotationParties';
 import { ExpiryMark } from './ExpiryMark';
 import { QuotationStatusPill } from './QuotationStatusPill';
@@ -30,15 +31,13 @@ export function QuotationSummary({ quotation }: { quotation: Quotation }): React
       <IconFact icon="person-outline" text={customer?.name ?? 'No customer yet'} />
       {customer && <ContactFacts customer={customer} />}
       <Hairline />
-      <HStack wrap justify="space-between">
+      <Spread>
         <VStack gap={space.xs} align="flex-start">
           <Txt variant="meta">{`Valid until ${showDate(quotation.validUntil)}`}</Txt>
           <ExpiryMark quotation={quotation} />
         </VStack>
-        <Txt variant="display" color={palette.accent}>
-          {showMoney(quotation.total, shop.currency)}
-        </Txt>
-      </HStack>
+        <LargeFigure figure={showMoney(quotation.total, shop.currency)} />
+      </Spread>
     </Card>
   );
 }

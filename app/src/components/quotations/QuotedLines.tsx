@@ -4,6 +4,7 @@ import type { QuoteLine } from '@quotation/domain/records/line';
 import { groupByRoom, roomSubtotal } from '@quotation/domain/rooms';
 import { rateBeforeTax } from '@quotation/domain/totals';
 import { Fragment, memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -51,8 +52,8 @@ const QuotedLine = memo(function QuotedLine({ line, ...pricing }: Pricing & { li
         </VStack>
       </HStack>
       <Hairline />
-      <HStack gap={space.md}>
-        <Txt grow variant="meta" color={palette.inkMiddle}>
+      <HStack wrap justify="flex-end">
+        <Txt variant="meta" color={palette.inkMiddle} style={styles.pricing}>
           {pricingText(line, pricing)}
         </Txt>
         <Txt variant="amount">{showMoney(line.lineTotal, pricing.currency)}</Txt>
@@ -81,3 +82,5 @@ export const QuotedLines = memo(function QuotedLines({
     </VStack>
   );
 });
+
+const styles = StyleSheet.create({ pricing: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });

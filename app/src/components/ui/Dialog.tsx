@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { palette, radii, space } from '@/constants/theme';
 import type { OpenQuestion } from '@/services/prompts';
 import { Button } from './Button';
@@ -20,7 +20,7 @@ export function Dialog({ question }: { question: OpenQuestion }): ReactElement {
   const { title, message, confirm, cancel = 'Cancel', danger, answer } = question;
   return (
     <Layer aria-label={title} onRequestClose={() => answer(false)}>
-      <View style={styles.scrim}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrim} contentContainerStyle={styles.centred}>
         <VStack style={styles.dialog}>
           <Txt variant="title" role="heading" aria-level={2}>
             {title}
@@ -35,13 +35,14 @@ export function Dialog({ question }: { question: OpenQuestion }): ReactElement {
             <Button grow compact kind={danger ? 'danger' : 'main'} title={confirm} onPress={() => answer(true)} />
           </HStack>
         </VStack>
-      </View>
+      </ScrollView>
     </Layer>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl, backgroundColor: palette.scrim },
+  scrim: { backgroundColor: palette.scrim },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   dialog: { width: '100%', maxWidth: 400, padding: 20, borderRadius: radii.sheet, backgroundColor: palette.card },
   buttons: { marginTop: space.xs },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { palette, space } from '@/constants/theme';
+import { palette } from '@/constants/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { HStack } from './Stacks';
+import { HStack, Spread } from './Stacks';
 import { Txt } from './Txt';
 
 // Each of these draws nothing when it has nothing to say.
@@ -23,14 +23,14 @@ export function IconFact({ icon, text }: { icon: IconName; text: string | null |
 export function LabelledFact({ label, value }: { label: string; value: string | null | undefined }): ReactElement | null {
   if (!value) return null;
   return (
-    <HStack align="flex-start" gap={space.lg}>
+    <Spread>
       <Txt color={palette.inkMuted} style={styles.label}>
         {label}
       </Txt>
-      <Txt grow align="right">
+      <Txt align="right" style={styles.value}>
         {value}
       </Txt>
-    </HStack>
+    </Spread>
   );
 }
 
@@ -45,4 +45,8 @@ export function NoteCard({ text }: { text: string | null | undefined }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ label: { maxWidth: '55%' }, note: { borderLeftWidth: 4, borderLeftColor: palette.accent } });
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
+  note: { borderLeftWidth: 4, borderLeftColor: palette.accent },
+});

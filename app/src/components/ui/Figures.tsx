@@ -3,25 +3,55 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette, radii, space, typeScale, type Tone } from '@/constants/theme';
 import { Card } from './Card';
 import { IconTile, type IconName } from './Icon';
-import { HStack, VStack } from './Stacks';
+import { Hairline, HStack, Spread, VStack } from './Stacks';
 import { Txt } from './Txt';
 
 /** The width of a figure's average character as a share of its font size, and the padding of the page and the card. */
 const CHARACTER_WIDTH = 0.62;
 const MARGINS = 64;
+const MOST_SCALE = 1.4;
 
-export function HeroCard({ label, figure, note }: { label: string; figure: string; note?: string }): ReactElement {
+/** Set smaller when it would otherwise break across lines or run off the screen. */
+export function LargeFigure({ figure, hero }: { figure: string; hero?: boolean }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const fontSize = Math.min(typeScale.hero.fontSize, (width - MARGINS) / (figure.length * CHARACTER_WIDTH * fontScale));
+  const variant = hero ? 'hero' : 'display';
+  const fontSize = Math.min(
+    typeScale[variant].fontSize,
+    (width - MARGINS) / (figure.length * CHARACTER_WIDTH * Math.min(fontScale, MOST_SCALE)),
+  );
+  return (
+    <Txt
+      variant={variant}
+      color={hero ? palette.onAccent : palette.accent}
+      maxFontSizeMultiplier={MOST_SCALE}
+      style={{ fontSize }}
+    >
+      {figure}
+    </Txt>
+  );
+}
+
+/** What a card's rows come to, under a hairline. */
+export function BottomLine({ label, figure }: { label: string; figure: string }): ReactElement {
+  return (
+    <>
+      <Hairline />
+      <Spread>
+        <Txt variant="title">{label}</Txt>
+        <LargeFigure figure={figure} />
+      </Spread>
+    </>
+  );
+}
+
+export function HeroCard({ label, figure, note }: { label: string; figure: string; note: string }): ReactElement {
   return (
     <View style={styles.hero}>
       <View style={[styles.ring, styles.outerRing]} />
       <View style={[styles.ring, styles.innerRing]} />
       <Txt color={palette.onAccentMuted}>{label}</Txt>
-      <Txt variant="hero" color={palette.onAccent} style={{ fontSize }}>
-        {figure}
-      </Txt>
-      {note !== undefined && <Txt color={palette.onAccentMuted}>{note}</Txt>}
+      <LargeFigure hero figure={figure} />
+      <Txt color={palette.onAccentMuted}>{note}</Txt>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { showDocumentNumber } from '@quotation/domain/numbering';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { HStack, VStack } from './Stacks';
+import { palette } from '@/constants/theme';
+import { Spread, VStack } from './Stacks';
 import { Txt } from './Txt';
 
 interface NumberHeadingProps {
@@ -12,16 +13,28 @@ interface NumberHeadingProps {
   children: ReactNode;
 }
 
+/** Heads a quotation's or an order's card in a list. */
+export function NumberRow({ number, children }: Pick<NumberHeadingProps, 'number' | 'children'>): ReactElement {
+  return (
+    <Spread>
+      <Txt variant="amount" color={number ? palette.accent : palette.inkMuted} style={styles.number}>
+        {showDocumentNumber(number)}
+      </Txt>
+      {children}
+    </Spread>
+  );
+}
+
 /** Heads a quotation's or an order's screen. */
 export function NumberHeading({ label, number, note, children }: NumberHeadingProps): ReactElement {
   return (
     <VStack gap={0} role="group" aria-label={label}>
-      <HStack wrap justify="space-between" style={styles.row}>
+      <Spread>
         <Txt variant="display" selectable style={styles.number}>
           {showDocumentNumber(number)}
         </Txt>
         {children}
-      </HStack>
+      </Spread>
       <Txt variant="meta" selectable>
         {note}
       </Txt>
@@ -29,4 +42,4 @@ export function NumberHeading({ label, number, note, children }: NumberHeadingPr
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 0 }, number: { flexShrink: 1 } });
+const styles = StyleSheet.create({ number: { flexShrink: 1 } });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, sizes, space } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { IconButton } from './Button';
 import { Txt } from './Txt';
 
@@ -13,15 +14,22 @@ interface HeaderProps {
   action?: ReactNode;
 }
 
+/** A longer title is set smaller, to fit a phone. */
+const LONG_TITLE = 28;
+/** The header never scrolls away, so large text may take only a little more room. */
+const MOST_SCALE = 1.2;
+
 export function PageHeader({ title, subtitle, onBack, action }: HeaderProps): ReactElement {
   const [first, ...rest] = title.split(' ');
+  const long = !useIsWide() && title.length > LONG_TITLE;
+  const look = { variant: 'title' as const, maxFontSizeMultiplier: MOST_SCALE, style: [styles.title, long && styles.longTitle] };
   return (
     <View style={styles.header}>
-      <View style={styles.corner}>{onBack && <IconButton icon="arrow-back" label="Back" tone="grey" onPress={onBack} />}</View>
+      {onBack ? <IconButton icon="arrow-back" label="Back" tone="grey" onPress={onBack} /> : <View style={styles.emptyCorner} />}
       <View style={styles.middle}>
-        <Txt variant="title" role="heading" aria-level={1} align="center" numberOfLines={1} style={styles.title}>
+        <Txt {...look} role="heading" aria-level={1} align="center" numberOfLines={3}>
           {onBack ? (
-            <Txt variant="title" color={palette.accent} style={styles.title}>
+            <Txt {...look} color={palette.accent}>
               {first}
             </Txt>
           ) : (
@@ -30,12 +38,12 @@ export function PageHeader({ title, subtitle, onBack, action }: HeaderProps): Re
           {rest.length > 0 && ` ${rest.join(' ')}`}
         </Txt>
         {subtitle !== undefined && (
-          <Txt variant="meta" align="center" numberOfLines={1}>
+          <Txt variant="meta" align="center" maxFontSizeMultiplier={MOST_SCALE}>
             {subtitle}
           </Txt>
         )}
       </View>
-      <View style={styles.corner}>{action}</View>
+      {action ?? <View style={styles.emptyCorner} />}
     </View>
   );
 }
@@ -51,7 +59,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,
   },
-  corner: { minWidth: sizes.target, flexDirection: 'row' },
-  middle: { flex: 1, minWidth: 0 },
+  // It centres the title, and gives way before the title has to wrap.
+  emptyCorner: { width: sizes.target, flexShrink: 10_000 },
+  middle: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: space.xs },
   title: { textTransform: 'uppercase', letterSpacing: 0.4 },
+  longTitle: { fontSize: 13, lineHeight: 17, letterSpacing: 0 },
 });

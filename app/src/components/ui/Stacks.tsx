@@ -21,12 +21,25 @@ export function HStack({ gap = space.sm, align = 'center', style, ...rest }: Sta
   return <VStack {...rest} gap={gap} align={align} style={[styles.row, style]} />;
 }
 
+/** Its children stand at the two ends of a row, and under one another when they do not fit. */
+export function Spread({ style, ...rest }: ViewProps): ReactElement {
+  return <View {...rest} style={[styles.spread, style]} />;
+}
+
 export function Hairline(): ReactElement {
   return <View style={styles.hairline} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    rowGap: 2,
+  },
   grow: { flex: 1, minWidth: 0 },
   hairline: { height: 1, backgroundColor: palette.hairline },
 });

@@ -40,7 +40,7 @@ function CustomerPage({ customer }: { customer: Customer }): ReactElement {
     <VStack style={styles.header}>
       <WriteMark resource="customers" id={customer.id} />
       <Card gap={space.sm}>
-        <Txt variant="display" selectable>
+        <Txt variant="display" selectable maxFontSizeMultiplier={1.2}>
           {customer.name}
         </Txt>
         <ContactFacts customer={customer} />

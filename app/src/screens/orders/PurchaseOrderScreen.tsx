@@ -13,16 +13,16 @@ import { WriteMark } from '@/components/sync/WriteMark';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconFact, LabelledFact } from '@/components/ui/Facts';
+import { BottomLine } from '@/components/ui/Figures';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { NotHere } from '@/components/ui/NotHere';
 import { NumberHeading } from '@/components/ui/NumberHeading';
 import { Page } from '@/components/ui/Page';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { Hairline, HStack, VStack } from '@/components/ui/Stacks';
+import { VStack } from '@/components/ui/Stacks';
 import { TotalsTable } from '@/components/ui/TotalsTable';
-import { Txt } from '@/components/ui/Txt';
 import type { ScreenProps } from '@/constants/routes';
-import { palette, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useRecord } from '@/hooks/useRecord';
 import { useShop } from '@/hooks/useShop';
 
@@ -34,17 +34,7 @@ function Payment({ order, currency }: { order: PurchaseOrder; currency: string }
         <LabelledFact label="Delivery date" value={order.deliveryDate ? showDate(order.deliveryDate) : 'Not set'} />
         <LabelledFact label="Order total" value={showMoney(order.total, currency)} />
         <LabelledFact label="Advance" value={showMoney(order.advance, currency)} />
-        {order.status !== 'cancelled' && (
-          <>
-            <Hairline />
-            <HStack wrap justify="space-between">
-              <Txt variant="title">Balance</Txt>
-              <Txt variant="display" color={palette.accent}>
-                {showMoney(balanceOf(order), currency)}
-              </Txt>
-            </HStack>
-          </>
-        )}
+        {order.status !== 'cancelled' && <BottomLine label="Balance" figure={showMoney(balanceOf(order), currency)} />}
       </VStack>
       {!isFinishedOrder(order) && (
         <Button compact kind="tint" icon="create-outline" title="Set advance and delivery" onPress={() => setEditing(true)} />
