@@ -34,6 +34,12 @@ function PageBody({ toolbar, scroll = true, footer, floating, inset, children }:
         </View>
       )}
       <View style={styles.fill}>
+        {/* Ahead of the list, or the Tab key would reach it only after the last row. */}
+        {!!floating && (
+          <View style={[styles.floating, { bottom: inset + space.lg }]}>
+            <View style={[pageColumn, styles.corner]}>{floating}</View>
+          </View>
+        )}
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -44,11 +50,6 @@ function PageBody({ toolbar, scroll = true, footer, floating, inset, children }:
           </ScrollView>
         ) : (
           children
-        )}
-        {!!floating && (
-          <View style={[styles.floating, { bottom: inset + space.lg }]}>
-            <View style={[pageColumn, styles.corner]}>{floating}</View>
-          </View>
         )}
       </View>
       {!!footer && (
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
   toolbar: { backgroundColor: palette.card, borderBottomWidth: 1, borderBottomColor: palette.hairline },
   tools: { paddingTop: space.sm, paddingBottom: space.xs, gap: space.xs },
   content: { paddingTop: space.md, paddingBottom: space.xl, gap: space.md },
-  floating: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  floating: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   corner: { alignItems: 'flex-end', pointerEvents: 'box-none' },
   footer: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.hairline },
   buttons: { paddingVertical: space.md, gap: space.sm },

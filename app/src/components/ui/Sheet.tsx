@@ -11,6 +11,9 @@ import { PromptHost } from './PromptHost';
 import { Hairline, HStack, VStack } from './Stacks';
 import { Txt } from './Txt';
 
+/** With -1, a browser's modal would still give it the focus that belongs to Close. */
+const NEVER_FOCUSED = null as unknown as undefined;
+
 interface SheetProps {
   title: string;
   subtitle?: string;
@@ -40,7 +43,7 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Shee
       <View style={styles.scrim}>
         <AboveKeyboard>
           <View style={[styles.frame, wide && styles.wideFrame, clear]}>
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+            <Pressable aria-hidden tabIndex={NEVER_FOCUSED} onPress={onClose} style={StyleSheet.absoluteFill} />
             <Animated.View
               style={[
                 styles.sheet,

@@ -46,6 +46,7 @@ export function StaffScreen(): ReactElement {
           icon="mail-outline"
           placeholder="name@example.com"
           hint="They can do everything but manage staff and shop settings"
+          blurOnSubmit={false}
           onSubmitEditing={submit}
         />
         <Notice message={form.failure} />
