@@ -51,6 +51,7 @@ test('the owner copies an invite link, its opener lands in the shop, and removal
   await fillIn(owner, { 'E-mail': 'Kiran@Example.com' });
   await owner.keyboard.press('Enter');
   await seeText(owner, /^No e-mail was sent/);
+  await seeText(owner, /^This link opens only on the computer that runs the server/);
   await press(owner, 'Copy link');
   await seeText(owner, 'Link copied');
   const copied = await owner.evaluate<string>('navigator.clipboard.readText()');
@@ -170,7 +171,7 @@ test('signing out warns of an unsent change, which is sent after signing in agai
   await press(page, 'Save');
   await openFromMore(page, 'Settings');
   await press(page, 'Sign out');
-  await seeText(page, /The server does not have 1 change yet/);
+  await seeText(page, /You have 1 change still to sync/);
   await answerDialog(page, 'Sign out');
   await button(page, 'Sign in').waitFor();
 

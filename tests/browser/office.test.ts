@@ -78,6 +78,7 @@ test('an order takes an advance and a delivery date, and moves to closed; anothe
   for (const [step, status] of Object.entries(steps)) {
     expect(await button(page, 'Cancel order').count()).toBe(status === 'Closed' ? 0 : 1);
     await press(page, step);
+    if (status === 'Closed') await seeText(page, /^It still shows a balance of ₹313\.00\./);
     await answerDialog(page, step);
     await seeText(heading, status);
   }

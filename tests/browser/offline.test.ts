@@ -61,10 +61,15 @@ test("a SKU that was taken meanwhile shows the server's message, and changing it
   await goOffline(page);
   await addProduct(page, { Name: 'Statuario', Price: '70', SKU: 'cr-60' });
   await postProduct(owner, { name: 'Carrara', price: 50, sku: 'CR-60' });
+  await openFromMore(page, 'Pending changes');
+  await press(page, 'Sync now');
+  await seeText(page, 'The server cannot be reached yet');
+  await press(page, 'Back');
   await goOnline(page);
   await review(page);
   await seeText(page, 'Not synced: SKU CR-60 is already used by Carrara');
   await press(page, /^Statuario/);
+  await seeText(page, 'Not set');
   await press(page, 'Edit product');
   await fillIn(page, { SKU: 'ST-60' });
   await press(page, 'Save product');

@@ -12,7 +12,7 @@ export function useSignOut(): () => void {
   const unsent = waiting + failed;
   const warnings = [
     unsent > 0 &&
-      `The server does not have ${counted(unsent, 'change')} yet. Unsent changes stay on this device, and nobody sees them until you sign in here again.`,
+      `You have ${counted(unsent, 'change')} still to sync. Unsent changes stay on this device, and nobody sees them until you sign in here again.`,
     offline && 'You cannot sign in again until the server can be reached.',
   ].filter(Boolean);
   const question = { title: 'Sign out now?', message: warnings.join('\n\n'), confirm: 'Sign out', cancel: 'Stay', danger: true };

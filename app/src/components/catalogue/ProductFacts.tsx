@@ -13,6 +13,7 @@ export function ProductFacts({ product }: { product: Product }): ReactElement {
   const shop = useShop();
   const { coverageSqftPerBox, piecesPerBox } = product;
   const taxPct = product.taxPct ?? shop.taxPct;
+  const noCoverage = product.category === 'tile' ? 'Not set' : null;
   return (
     <Card gap={space.sm}>
       <VStack gap={2}>
@@ -32,7 +33,7 @@ export function ProductFacts({ product }: { product: Product }): ReactElement {
       <LabelledFact label="Brand" value={product.brand} />
       <LabelledFact label="Size" value={product.size} />
       <LabelledFact label="Finish" value={product.finish} />
-      <LabelledFact label="Coverage per box" value={coverageSqftPerBox ? showQuantity(coverageSqftPerBox, 'sqft') : null} />
+      <LabelledFact label="Coverage per box" value={coverageSqftPerBox ? showQuantity(coverageSqftPerBox, 'sqft') : noCoverage} />
       <LabelledFact label="Pieces per box" value={piecesPerBox ? showNumber(piecesPerBox) : null} />
     </Card>
   );

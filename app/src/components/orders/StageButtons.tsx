@@ -1,8 +1,10 @@
-import { nextStages, type OrderStage, type PurchaseOrder } from '@quotation/domain/records/purchaseOrder';
+import { showMoney } from '@quotation/domain/money';
+import { balanceOf, nextStages, type OrderStage, type PurchaseOrder } from '@quotation/domain/records/purchaseOrder';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { HStack } from '@/components/ui/Stacks';
 import { useAction } from '@/hooks/useAction';
+import { useShop } from '@/hooks/useShop';
 import { useShopStore } from '@/hooks/useShopStore';
 import { askToConfirm, type Question } from '@/services/prompts';
 
@@ -29,11 +31,15 @@ const STEPS: Partial<Record<OrderStage, Question>> = {
 
 export function StageButtons({ order }: { order: PurchaseOrder }): ReactElement | null {
   const store = useShopStore();
+  const { currency } = useShop();
   const { run } = useAction();
   const stages = nextStages(order.status);
   if (stages.length === 0) return null;
   const moveTo = async (status: OrderStage, question: Question): Promise<void> => {
-    if (await askToConfirm({ ...question, cancel: 'Not now' })) await store.update('purchase-orders', order.id, { status });
+    const balance = balanceOf(order);
+    const owed = status === 'closed' && balance > 0 ? `It still shows a balance of ${showMoney(balance, currency)}. ` : '';
+    if (await askToConfirm({ ...question, message: owed + question.message, cancel: 'Not now' }))
+      await store.update('purchase-orders', order.id, { status });
   };
   return (
     <HStack align="stretch">

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { HStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
@@ -11,6 +12,10 @@ import { toastProblem } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { shareText } from '@/platform/shareText';
 import { showToast } from '@/services/prompts';
+
+const OWN_MACHINE = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])[:/]/;
+const ONLY_HERE =
+  'This link opens only on the computer that runs the server. For other devices, the server needs an address of its own.';
 
 async function copy(link: string): Promise<void> {
   if (await setStringAsync(link)) showToast('Link copied');
@@ -28,6 +33,7 @@ export function InviteLinkSheet({ invited, onClose }: { invited: InvitedMember; 
       <Txt variant="meta" selectable color={palette.accent} style={styles.link}>
         {invited.inviteUrl}
       </Txt>
+      <Notice tone="amber" message={OWN_MACHINE.test(invited.inviteUrl) ? ONLY_HERE : null} />
       <HStack align="stretch">
         <Button
           grow

@@ -9,6 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useWaited } from '@/hooks/useWaited';
+import { counted } from '@/services/editor/wording';
 
 /** An ordinary start is over sooner, and shows none of this. */
 const BLANK_MS = 400;
@@ -36,7 +37,7 @@ export function FirstSync(): ReactElement {
           )}
           {!!firstSync?.done && (
             <Txt variant="meta" align="center">
-              {firstSync.done.toLocaleString('en-US')} records so far
+              {counted(firstSync.done, 'record')} so far
             </Txt>
           )}
           {problem && <Button title="Try again" busy={retry.busy} onPress={() => retry.run(retryStart)} />}

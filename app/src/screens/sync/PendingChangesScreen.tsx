@@ -10,6 +10,7 @@ import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useFromStore, useShopStore } from '@/hooks/useShopStore';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { showToast } from '@/services/prompts';
 import type { SyncNotice, UnsentRecord } from '@/services/sync/types';
 
 type Entry = { id: string } & ({ notice: SyncNotice } | { record: UnsentRecord } | { path: string });
@@ -24,6 +25,11 @@ export function PendingChangesScreen(): ReactElement {
   const records = useFromStore((open) => open.unsent());
   const { offline, waiting, notices, syncProblem, storageProblem } = useSyncStatus();
   const sync = useAction();
+
+  async function syncNow(): Promise<void> {
+    await store.refresh();
+    if (store.status().offline) showToast('The server cannot be reached yet', { tone: 'problem' });
+  }
 
   const unsent = [
     ...records.map((record) => ({ id: record.resource + record.id, record, state: record.state.state })),
@@ -42,13 +48,7 @@ export function PendingChangesScreen(): ReactElement {
       scroll={false}
       footer={
         (waiting > 0 || offline || trouble) && (
-          <Button
-            kind="outline"
-            icon="sync-outline"
-            title="Sync now"
-            busy={sync.busy}
-            onPress={() => sync.run(() => store.refresh())}
-          />
+          <Button kind="outline" icon="sync-outline" title="Sync now" busy={sync.busy} onPress={() => sync.run(syncNow)} />
         )
       }
     >
