@@ -65,6 +65,11 @@ test.each(readdirSync(FORMATS))('stored format %s opens, takes writes and restor
     const { url } = await serve({ dataDir, now: () => now });
     const owner = apiClient(url, (await apiClient(url).post('/auth/login', { email, password })).token);
     expect(await readWholeShop(owner)).toMatchObject(shop);
+    for (const resource of ['quotations', 'purchase-orders']) {
+      for (const { id, number } of shop[resource]) {
+        expect((await owner.get(`/${resource}?order=newest&q=${number}`)).items).toMatchObject([{ id }]);
+      }
+    }
     expect((await postQuotation(owner, {}, 'sent')).number).toBe(`QT-000${shop.quotations.length + 1}`);
   }
 });

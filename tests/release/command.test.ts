@@ -71,7 +71,10 @@ test('it serves the app and the API, keeps its data private, prints a reset link
     code: 1,
     output: `Port ${PORT} is already in use. Stop what is using it, or set PORT to another.\n`,
   });
-  expect((await server.stop()).code).toBe(0);
+  await owner.get('/openapi.json');
+  await owner.call('GET', '/unknown');
+  // No warning either, from Node or from a library.
+  expect(await server.stop()).toEqual({ code: 0, output: `Retail Sales Quotation is at ${server.url}\n` });
 });
 
 test('SIGTERM lets a request finish, and sockets are told to come back', async () => {

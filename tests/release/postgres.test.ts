@@ -1,10 +1,16 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startPostgres } from '../../scripts/postgres';
+import { copyTables } from '../../server/src/db/copy';
+import { migrate, MIGRATIONS } from '../../server/src/db/migrations';
+import { openPostgres } from '../../server/src/db/postgres';
+import { openSqlite } from '../../server/src/db/sqlite';
 import { buildCommand } from '../support/command';
 import { newDatabase } from '../support/eitherDatabase';
-import { addSalesperson, apiClient, signUpOwner } from '../support/server';
+import { addSalesperson, apiClient, signUpOwner, startServer } from '../support/server';
 import { listenAs, postCustomer, postOneOfEach, readAll, readWholeShop } from '../support/shopSamples';
 
 const [command, postgres] = await Promise.all([buildCommand(), startPostgres()]);
@@ -74,4 +80,25 @@ test('its backup restores into PostgreSQL and into SQLite', async () => {
     expect(await readWholeShop(apiClient(restored.url, owner.token))).toEqual(await readWholeShop(owner));
     expect((await restored.stop()).code).toBe(0);
   }
+});
+
+test.each(['may', 'may not'])('a database of format 1 opens whole, for a user who %s add extensions', async (right) => {
+  const dataDir = command.scratch();
+  cpSync(join(import.meta.dirname, 'formats/1'), dataDir, { recursive: true });
+  const { now, email, password, shop } = JSON.parse(readFileSync(join(dataDir, 'expected.json'), 'utf8'));
+  const address = new URL(await newDatabase(postgres.url));
+  if (right === 'may not') {
+    const admin = openPostgres(address.href);
+    await sql`create user plain password 'plain'; grant create on schema public to plain`.execute(admin.db).finally(admin.close);
+    address.username = address.password = 'plain';
+  }
+  const [sample, old] = [openSqlite(join(dataDir, 'quotations.sqlite')), openPostgres(address.href)];
+  await migrate(old, MIGRATIONS.slice(0, 1));
+  await copyTables(sample.db, old.db).finally(() => Promise.all([sample.close(), old.close()]));
+
+  const { url, close } = await startServer({ dataDir, databaseUrl: address.href, now: () => now });
+  onTestFinished(close);
+  const owner = apiClient(url, (await apiClient(url).post('/auth/login', { email, password })).token);
+  expect(await readWholeShop(owner)).toMatchObject(shop);
+  expect((await owner.get('/quotations?order=newest&q=QT-0002')).items).toMatchObject([{ number: 'QT-0002' }]);
 });

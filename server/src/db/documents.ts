@@ -15,6 +15,8 @@ export interface DocumentFilter {
   today: CalendarDate;
   words: string[];
   customerId?: string;
+  /** Leaves out no match: it only lets the database skip the rest. */
+  narrowed?: Expression<SqlBool>;
 }
 
 export interface NewestFilter extends DocumentFilter {
@@ -32,10 +34,11 @@ function statusOnDay(today: CalendarDate): RawBuilder<string> {
   return sql`case when status = 'sent' and valid_until < ${today} then 'expired' else status end`;
 }
 
-function matching({ shopId, words, customerId }: DocumentFilter): Expression<SqlBool> {
+function matching({ shopId, words, customerId, narrowed }: DocumentFilter): Expression<SqlBool> {
   const conditions = [
     sql`shop_id = ${shopId}`,
     ...(customerId ? [sql`customer_id = ${customerId}`] : []),
+    ...(narrowed ? [narrowed] : []),
     ...words.map((word) => sql`search like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`),
   ];
   return sql`${sql.join(conditions, sql` and `)}`;

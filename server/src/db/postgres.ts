@@ -18,6 +18,7 @@ export function openPostgres(connectionString: string): Engine {
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const db: Db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   return {
+    kind: 'postgres',
     db,
     reader: db,
     relay: relayThrough(pool),

@@ -14,6 +14,7 @@ import { LRUCache } from 'lru-cache';
 import { existsSync, writeFileSync } from 'node:fs';
 import type { Engine } from './engine';
 import { ReaderDriver } from './readerDriver';
+import { rebuildSearchIndex, searchCandidates } from './searchIndex';
 import type { Db } from './tables';
 
 const CACHED_STATEMENTS = 300;
@@ -68,10 +69,13 @@ export function openSqlite(file?: string): Engine {
   const db = kyselyOn(new WriterDriver(connection));
   const reader = file ? kyselyOn(new ReaderDriver(file)) : db;
   return {
+    kind: 'sqlite',
     db,
     reader,
+    narrowSearch: (shopId, words) => searchCandidates(db, shopId, words),
     lockSchema: async () => {},
     async scrub() {
+      await rebuildSearchIndex(db);
       await sql`vacuum`.execute(db);
       const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
       if (rows[0]?.busy) throw Object.assign(new Error('A reader still needs the write-ahead log'), { code: 'SQLITE_BUSY' });

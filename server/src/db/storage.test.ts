@@ -15,7 +15,13 @@ async function emptyPlace() {
 }
 
 async function tableNames({ db }) {
-  return (await db.introspection.getTables()).map(({ name }) => name).sort();
+  const names = (await db.introspection.getTables()).map(({ name }) => name);
+  // Triggers fill SQLite's search index from the other tables.
+  return names.filter((name) => !name.startsWith('search_')).sort();
+}
+
+function withFurther(...statements) {
+  return [...MIGRATIONS, ...statements.map((statement) => ({ sqlite: [statement], postgres: [statement] }))];
 }
 
 test('backups know every table', async () => {
@@ -25,14 +31,14 @@ test('backups know every table', async () => {
 test('a migration that fails changes nothing', async () => {
   await withStorage(await emptyPlace(), async (storage) => {
     const before = await tableNames(storage);
-    await expect(migrate(storage, [...MIGRATIONS, ['create table extra (id text)'], ['not sql']])).rejects.toThrow(/syntax/);
+    await expect(migrate(storage, withFurther('create table extra (id text)', 'not sql'))).rejects.toThrow(/syntax/);
     expect(await tableNames(storage)).toEqual(before);
   });
 });
 
 test('a database from a newer release is refused', async () => {
   const place = await emptyPlace();
-  await withStorage(place, (storage) => migrate(storage, [...MIGRATIONS, ['create table extra (id text)']]));
+  await withStorage(place, (storage) => migrate(storage, withFurther('create table extra (id text)')));
   await expect(openStorage(place)).rejects.toThrow(/newer release/);
 });
 

@@ -1,7 +1,8 @@
 import { LIMITS } from '@quotation/domain/limits';
 import { instant, oneOf, text, uuid } from '@quotation/domain/schemas/fields';
 import { z } from 'zod';
-import type { ChangeQuery, NewestQuery } from '../services/reading';
+import type { NewestQuery } from '../services/newest';
+import type { ChangeQuery } from '../services/reading';
 
 const USUAL_PAGE = 200;
 const LARGEST_PAGE = 1000;

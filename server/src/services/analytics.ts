@@ -1,16 +1,30 @@
 import type { Analytics } from '@quotation/domain/api';
-import { addDays } from '@quotation/domain/calendar';
+import { addDays, type CalendarDate } from '@quotation/domain/calendar';
 import { divideToMoney, fromMinorUnits, plain } from '@quotation/domain/decimal';
 import { may } from '@quotation/domain/permissions';
 import { dayStart } from '@quotation/domain/shopTime';
-import { bestCustomers, bestProducts, revenueByQuarterHour, sentFigures, type Earner } from '../db/analytics';
+import { bestCustomers, bestProducts, revenueByQuarterHour, sentFigures, type Earner, type QuarterHour } from '../db/analytics';
 import type { Backend } from './backend';
 import { todayIn } from './reading';
 import { wrongRole } from './refusals';
 import type { Staff } from './sessions';
 
 function shown({ doc, quotedName, value }: Earner): { name: string; value: number } {
-  return { name: doc ? JSON.parse(doc).name : quotedName, value: fromMinorUnits(value) };
+  return { name: doc ? JSON.parse(doc).name : (quotedName ?? ''), value: fromMinorUnits(value) };
+}
+
+function startOf(date: CalendarDate, timeZone: string): number {
+  return Date.parse(dayStart(date, timeZone));
+}
+
+function byDay(sums: QuarterHour[], dates: CalendarDate[], timeZone: string): Analytics['revenueByDay'] {
+  let next = 0;
+  return dates.map((date) => {
+    const end = startOf(addDays(date, 1), timeZone);
+    let minor = 0;
+    for (let sum = sums[next]; sum && sum.start < end; sum = sums[++next]) minor += sum.value;
+    return { date, revenue: fromMinorUnits(minor) };
+  });
 }
 
 /** The last `days` days in the shop's time zone, today included. A salesperson gets their own quotations only. */
@@ -19,29 +33,25 @@ export async function analyticsFor(backend: Backend, staff: Staff, days: number,
   if (!seesAll && whose && whose !== staff.uid) throw wrongRole();
 
   const today = todayIn(backend, staff);
-  const startOf = (date: string): number => Date.parse(dayStart(date, staff.timeZone));
-  const first = addDays(today, 1 - days);
+  const dates = Array.from({ length: days }, (_, index) => addDays(today, index + 1 - days));
   const scope = {
     shopId: staff.shopId,
-    from: startOf(first),
-    until: startOf(addDays(today, 1)),
+    from: startOf(addDays(today, 1 - days), staff.timeZone),
+    until: startOf(addDays(today, 1), staff.timeZone),
     uid: seesAll ? whose : staff.uid,
   };
-  const sent = await sentFigures(backend.reader, scope);
-  const revenue = await revenueByQuarterHour(backend.reader, scope);
-  const products = await bestProducts(backend.reader, scope);
-  const customers = await bestCustomers(backend.reader, scope);
+  const [sent, revenue, products, customers] = await Promise.all([
+    sentFigures(backend.reader, scope),
+    revenueByQuarterHour(backend.reader, scope),
+    bestProducts(backend.reader, scope),
+    bestCustomers(backend.reader, scope),
+  ]);
 
   return {
     quotationCount: sent.count,
     quotationValue: fromMinorUnits(sent.value),
     conversionPct: sent.count > 0 ? plain(divideToMoney(sent.accepted * 100, sent.count)) : null,
-    revenueByDay: Array.from({ length: days }, (_, index) => {
-      const date = addDays(first, index);
-      const [from, until] = [startOf(date), startOf(addDays(date, 1))];
-      const minor = revenue.reduce((sum, { start, value }) => (start >= from && start < until ? sum + value : sum), 0);
-      return { date, revenue: fromMinorUnits(minor) };
-    }),
+    revenueByDay: byDay(revenue, dates, staff.timeZone),
     topProducts: products.map((earner) => ({ productId: earner.id, ...shown(earner) })),
     topCustomers: customers.map((earner) => ({ customerId: earner.id, ...shown(earner) })),
   };

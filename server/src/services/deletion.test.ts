@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { serverForFile, testDatabaseUrl } from '../../../tests/support/eitherDatabase';
 import { addSalesperson, apiClient, PASSWORD, signUpOwner, startServer } from '../../../tests/support/server';
-import { listenAs, postOneOfEach, postQuotation } from '../../../tests/support/shopSamples';
+import { listenAs, postCustomer, postOneOfEach, postQuotation } from '../../../tests/support/shopSamples';
 import { ALL_TABLES } from '../db/tables';
 import { sweep } from './sweep';
 
@@ -46,8 +46,15 @@ test("an owner's request ends all access at once, and the sweep leaves no trace 
   const { inviteToken } = await owner.post('/members', { id: randomUUID(), email: 'zanzibar-invited@example.com' });
   const made = [];
   for (let count = 0; count < 10; count++) made.push(await postOneOfEach(sales, 'Zanzibar'));
+  // Enough for the search index to take them in. It keeps three letters at a time.
+  const { id: customerId } = await postCustomer(sales, { name: 'Zanzibar ॐॐॐ' });
+  for (let count = 0; count < 64; count++) await postQuotation(sales, { customerId });
   await owner.get('/analytics');
-  const traces = ['zanzibar', ...made.flatMap(({ photo, customer, quotation }) => [photo, customer.id, quotation.id])];
+  const traces = [
+    'zanzibar',
+    Buffer.from('ॐॐ').toString('latin1').toLowerCase(),
+    ...made.flatMap(({ photo, customer, quotation }) => [photo, customer.id, quotation.id]),
+  ];
   const { socket } = await listenAs(url, sales.token);
   expect(onDisk()).toContain(made[0].photo);
 
