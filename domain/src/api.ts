@@ -28,6 +28,16 @@ export interface Session {
   role: Role | null;
 }
 
+/** The reply to asking for a reset link. It is the same whether or not the address has an account. */
+export interface ResetAsked {
+  /** False when the server has no mail set up, and its operator prints the link. */
+  sendsMail: boolean;
+}
+
+export interface StoredPhoto {
+  path: string;
+}
+
 /** Changes after `updatedSince`, oldest first. */
 export interface ChangePage<T> {
   items: T[];

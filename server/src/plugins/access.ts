@@ -12,8 +12,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** `member` unless given, so that a new route is closed until it says otherwise. */
     access?: Access;
-    /** The status of a good reply, when it is not 200. */
-    success?: number;
+    /** The JSON Schema of each good reply, by its status. The lowest status is sent unless the route sets another. */
+    replies?: Record<number, object>;
   }
   interface FastifyRequest {
     caller: Caller;
@@ -24,9 +24,9 @@ declare module 'fastify' {
 export function guardRoutes(app: FastifyInstance, backend: Backend): void {
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request, reply) => {
-    const { access = 'member', success } = request.routeOptions.config;
+    const { access = 'member', replies = {} } = request.routeOptions.config;
     if (access === 'browser') return;
-    reply.code(success ?? 200).header('cache-control', 'no-store');
+    reply.code(Number(Object.keys(replies)[0] ?? 200)).header('cache-control', 'no-store');
     if (access === 'anyone') return spend(backend.throttles.calls, request.ip, 'requests');
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

@@ -6,6 +6,7 @@ import type { Backend } from '../services/backend';
 import { staffOf } from '../services/sessions';
 import type { Api } from './api';
 import { unlessBlank } from './listQueries';
+import { shapeOf } from './replies';
 
 const USUAL_DAYS = 30;
 
@@ -15,7 +16,8 @@ const querystring = z.object({
 });
 
 export function analyticsRoutes(api: Api, backend: Backend): void {
-  api.get('/analytics', { schema: { tags: ['analytics'], summary: 'Sales figures', querystring } }, ({ caller, query }) =>
+  const schema = { tags: ['analytics'], summary: 'Sales figures', querystring };
+  api.get('/analytics', { schema, config: { replies: { 200: shapeOf('analytics') } } }, ({ caller, query }) =>
     analyticsFor(backend, staffOf(caller), Number(query.days ?? USUAL_DAYS), query.uid),
   );
 }

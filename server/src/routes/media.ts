@@ -1,4 +1,5 @@
 import multipart from '@fastify/multipart';
+import type { StoredPhoto } from '@quotation/domain/api';
 import { invalid } from '@quotation/domain/errors';
 import { LIMITS } from '@quotation/domain/limits';
 import { oneOf, photoPath, uuid } from '@quotation/domain/schemas/fields';
@@ -13,6 +14,7 @@ import { Refusal } from '../services/refusals';
 import { staffOf } from '../services/sessions';
 import type { Api } from './api';
 import { unlessBlank } from './listQueries';
+import { shapeOf } from './replies';
 
 const tags = ['media'];
 const FORM = 'Send the photo as multipart/form-data, with one `file` and an optional `id`';
@@ -22,6 +24,7 @@ const formBody = {
   required: ['file'],
   properties: { id: { type: 'string', format: 'uuid' }, file: { type: 'string', contentMediaType: 'image/jpeg' } },
 };
+const JPEG = { content: { 'image/jpeg': { schema: {} } } };
 
 async function readForm(request: FastifyRequest): Promise<{ id?: unknown; file?: Buffer }> {
   const form: { id?: unknown; file?: Buffer } = {};
@@ -40,7 +43,8 @@ async function readForm(request: FastifyRequest): Promise<{ id?: unknown; file?:
 export function mediaRoutes(api: Api, backend: Backend): void {
   api.register(async (uploads) => {
     await uploads.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 4, fieldSize: 200 } });
-    uploads.post('/media', { schema: { tags, summary: 'Store a JPEG' }, config: { success: 201, formBody } }, async (request) => {
+    const config = { formBody, replies: { 201: shapeOf('storedPhoto') } };
+    uploads.post('/media', { schema: { tags, summary: 'Store a JPEG' }, config }, async (request): Promise<StoredPhoto> => {
       const { file, ...fields } = await readForm(request);
       if (!file) throw invalid('file', FORM);
       const { id = randomUUID() } = parseInput(formFields, fields);
@@ -54,7 +58,7 @@ export function mediaRoutes(api: Api, backend: Backend): void {
     params: z.object({ path: photoPath }),
     querystring: z.object({ size: unlessBlank(oneOf('size', ['full', 'thumb'])) }),
   };
-  api.get('/media/:path', { schema }, async ({ caller, params, query }, reply) => {
+  api.get('/media/:path', { schema, config: { replies: { 200: JPEG } } }, async ({ caller, params, query }, reply) => {
     const photo = await readPhoto(backend, staffOf(caller).shopId, params.path, query.size ?? 'full');
     return reply.type('image/jpeg').send(photo);
   });

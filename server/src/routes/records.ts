@@ -21,6 +21,7 @@ import { staffOf } from '../services/sessions';
 import { editShop } from '../services/shops';
 import { idParams, keyHeaders, sendJson, writeKeyOf, type Api } from './api';
 import { changeQuery, documentQuery } from './listQueries';
+import { pageOf, shapeOf } from './replies';
 
 const DOCUMENT_QUERIES = {
   quotations: documentQuery(STATUSES_OF.quotations),
@@ -35,7 +36,8 @@ function pageJson({ items, ...rest }: ChangePage<string>): string {
 export function recordRoutes(api: Api, backend: Backend): void {
   function list(resource: Resource): void {
     const schema = { tags: [resource], summary: 'List what changed, oldest first', querystring: changeQuery };
-    api.get(`/${resource}`, { schema }, async ({ caller, query }, reply) =>
+    const config = { replies: { 200: pageOf(resource, 'changePage') } };
+    api.get(`/${resource}`, { schema, config }, async ({ caller, query }, reply) =>
       sendJson(reply, pageJson(await readChanges(backend, staffOf(caller), resource, query))),
     );
   }
@@ -46,7 +48,8 @@ export function recordRoutes(api: Api, backend: Backend): void {
       summary: 'List what changed, or search the newest',
       querystring: DOCUMENT_QUERIES[resource],
     };
-    api.get(`/${resource}`, { schema }, async ({ caller, query }, reply) => {
+    const config = { replies: { 200: pageOf(resource, 'newestPage', 'changePage') } };
+    api.get(`/${resource}`, { schema, config }, async ({ caller, query }, reply) => {
       const read = query.order ? readNewest : readChanges;
       return sendJson(reply, pageJson(await read(backend, staffOf(caller), resource, query)));
     });
@@ -54,14 +57,14 @@ export function recordRoutes(api: Api, backend: Backend): void {
 
   function get(resource: Resource): void {
     const schema = { tags: [resource], summary: 'Get one', params: idParams };
-    api.get(`/${resource}/:id`, { schema }, async ({ caller, params }, reply) =>
+    api.get(`/${resource}/:id`, { schema, config: { replies: { 200: shapeOf(resource) } } }, async ({ caller, params }, reply) =>
       sendJson(reply, await readRecord(backend, staffOf(caller), resource, params.id)),
     );
   }
 
   function create<R extends Resource, I extends { id: string }>(resource: R, body: z.ZodType<I>, make: Maker<R, I>): void {
     const schema = { tags: [resource], summary: 'Create one, or get the one that has this id', headers: keyHeaders, body };
-    api.post(`/${resource}`, { schema, config: { success: 201 } }, async (request, reply) => {
+    api.post(`/${resource}`, { schema, config: { replies: { 201: shapeOf(resource) } } }, async (request, reply) => {
       const call = { resource, staff: staffOf(request.caller), writeKey: writeKeyOf(request) };
       return sendJson(reply, jsonAsOfToday(backend, call.staff, await addRecord(backend, call, request.body as I, make)));
     });
@@ -69,7 +72,7 @@ export function recordRoutes(api: Api, backend: Backend): void {
 
   function update<R extends Resource, P>(resource: R, body: z.ZodType<P>, change: Changer<R, P>, access?: Permission): void {
     const schema = { tags: [resource], summary: 'Change the fields that are given', params: idParams, headers: keyHeaders, body };
-    api.patch(`/${resource}/:id`, { schema, config: { access } }, async (request, reply) => {
+    api.patch(`/${resource}/:id`, { schema, config: { access, replies: { 200: shapeOf(resource) } } }, async (request, reply) => {
       const call = { resource, staff: staffOf(request.caller), writeKey: writeKeyOf(request) };
       const changed = await changeRecord(backend, call, request.params.id, request.body as P, change);
       return sendJson(reply, jsonAsOfToday(backend, call.staff, changed));

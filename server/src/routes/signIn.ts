@@ -1,3 +1,4 @@
+import type { ResetAsked } from '@quotation/domain/api';
 import { linkUseSchema, resetRequestSchema, signInSchema, signUpSchema } from '@quotation/domain/schemas/account';
 import { parseInput } from '@quotation/domain/schemas/parse';
 import { signIn, signUp } from '../services/accounts';
@@ -6,9 +7,12 @@ import { acceptInvitation } from '../services/invitations';
 import { chooseNewPassword, mailResetLink } from '../services/passwordReset';
 import { signOut } from '../services/sessions';
 import type { Api } from './api';
+import { shapeOf } from './replies';
 
 const tags = ['auth'];
-const config = { access: 'anyone' } as const;
+const access = 'anyone';
+const session = shapeOf('session');
+const config = { access, replies: { 200: session } } as const;
 
 /** The route checks whichever half is meant, which names the bad field as a union would not. */
 const resetSchema = resetRequestSchema.extend(linkUseSchema.shape).partial();
@@ -16,7 +20,7 @@ const resetSchema = resetRequestSchema.extend(linkUseSchema.shape).partial();
 export function signInRoutes(api: Api, backend: Backend): void {
   api.post(
     '/auth/signup',
-    { schema: { tags, summary: 'Create an account', body: signUpSchema }, config: { ...config, success: 201 } },
+    { schema: { tags, summary: 'Create an account', body: signUpSchema }, config: { access, replies: { 201: session } } },
     ({ body, ip }) => signUp(backend, body, ip),
   );
 
@@ -32,12 +36,12 @@ export function signInRoutes(api: Api, backend: Backend): void {
         summary: 'Ask for a reset link with `email` (202), or use one with `token` and `password`',
         body: resetSchema,
       },
-      config,
+      config: { access, replies: { 200: session, 202: shapeOf('resetAsked') } },
     },
     async ({ body }, reply) => {
       if (body.token !== undefined) return chooseNewPassword(backend, parseInput(linkUseSchema, body));
       mailResetLink(backend, parseInput(resetRequestSchema, body).email);
-      return reply.code(202).send({ sendsMail: backend.mailer !== undefined });
+      return reply.code(202).send({ sendsMail: backend.mailer !== undefined } satisfies ResetAsked);
     },
   );
 
@@ -49,7 +53,7 @@ export function signInRoutes(api: Api, backend: Backend): void {
 
   api.post(
     '/auth/logout',
-    { schema: { tags, summary: 'End this token' }, config: { access: 'account', success: 204 } },
+    { schema: { tags, summary: 'End this token' }, config: { access: 'account', replies: { 204: { type: 'null' } } } },
     async ({ caller }, reply) => {
       await signOut(backend, caller);
       return reply.send();
