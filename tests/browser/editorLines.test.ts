@@ -164,7 +164,7 @@ test('lines and rooms are removed, brought back, moved and copied', async () => 
   await expect.poll(stored).toEqual(['Bathroom 1 B', 'Bathroom 1 C', 'Bathroom 2 B', 'Bathroom 2 C', 'Kitchen A']);
 });
 
-test('a duplicate keeps the quoted 500, offers 550 and marks an archived product', async () => {
+test('a duplicate keeps the quoted 500, offers 550 and the new tax rate, and marks an archived product', async () => {
   const owner = await signUpOwner(showroom.server.url);
   const dearer = await postProduct(owner, { ...CARRARA, price: 550 });
   const gone = await postProduct(owner, { name: 'Old tap', price: 90, archived: true });
@@ -174,18 +174,20 @@ test('a duplicate keeps the quoted 500, offers 550 and marks an archived product
       { productId: gone.id, nameSnapshot: gone.name, unit: 'piece', unitPrice: 90, qty: 1 },
     ],
   });
+  await owner.patch(`/shops/${owner.shopId}`, { taxPct: 12 });
   const page = await showroom.openAs(owner);
   await openQuotation(page, original);
   await press(page, 'Duplicate');
   expect(await textOf(lineRows(page, 'Carrara Gloss'))).toMatch(/₹5,000.00 .* Now ₹550.00 \/ box$/);
   expect(await textOf(lineRows(page, 'Old tap'))).toMatch(/Archived$/);
   await press(page, 'Update prices');
+  await press(page, 'Use 12%');
   await press(page, 'Save draft');
   await expect
     .poll(async () => (await owner.get<{ items: Quotation[] }>('/quotations')).items)
     .toMatchObject([
       { id: original.id, lines: [{ lineTotal: 5000 }, {}] },
-      { duplicatedFromId: original.id, lines: [{ lineTotal: 5500 }, { lineTotal: 90 }] },
+      { duplicatedFromId: original.id, total: 6260.8, lines: [{ lineTotal: 5500 }, { lineTotal: 90 }] },
     ]);
 });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test, vi } from 'vitest';
+import { isStored } from '@/services/quotations/isStored';
 import { signUpOwner } from '../support/server';
 import { boxesOfTile, setUpServer } from './support/fixtures';
 import { DEAD_LINK, OPEN_LINK, syncedDevice, TestDevice } from './support/TestDevice';
@@ -96,4 +97,12 @@ test('rows that are left with no cursor are checked against the server, not trus
   );
   await a.store.refresh();
   expect(ids(await quotations())).toEqual(ids([draft, stray]));
+});
+
+test('work opened from a quotation that the device has let go is saved as an update of it', async () => {
+  const { store } = await syncedDevice(server.url(), shop.owner);
+  const { id } = shop.done[1];
+  expect(store.row('quotations', id)).toBeUndefined();
+  expect(await isStored(store, { id, baseUpdatedAt: LONG_AGO })).toBe(true);
+  expect(await isStored(store, { id: randomUUID(), baseUpdatedAt: LONG_AGO })).toBe(false);
 });

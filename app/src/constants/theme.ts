@@ -53,6 +53,9 @@ export const sizes = {
 
 export const fonts = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', heavy: 'Inter-ExtraBold' } as const;
 
+/** How far the phone's text size setting may enlarge text. */
+export const LARGEST_TEXT = 1.6;
+
 export const typeScale = {
   hero: { fontFamily: fonts.heavy, fontSize: 36, lineHeight: 44 },
   display: { fontFamily: fonts.heavy, fontSize: 22, lineHeight: 28 },

@@ -1,4 +1,4 @@
-import { counted } from '@/services/editor/wording';
+import { counted } from '@/services/counted';
 import { askToConfirm } from '@/services/prompts';
 import { useAction } from './useAction';
 import { useSession } from './useSession';

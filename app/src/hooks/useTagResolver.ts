@@ -20,6 +20,8 @@ export function useTagResolver(): (payload: string) => Promise<ResolvedTag> {
       if (!tag) return FOREIGN;
       // The code names this shop, so a record that the server lacks is still in a colleague's queue.
       if (tag.kind === 'product') {
+        const held = store.row('products', tag.id);
+        if (held) return { kind: 'product', product: held };
         const found = await store.lookUp('products', tag.id);
         return found.state === 'ready' ? { kind: 'product', product: found.record } : NOT_SYNCED;
       }

@@ -7,6 +7,10 @@ export interface DocumentPhoto {
   file?: Blob;
 }
 
+export function bytesInBase64(base64: string): number {
+  return (base64.length * 3) / 4;
+}
+
 export function inlinePhoto(base64: string): DocumentPhoto {
-  return { src: `data:image/jpeg;base64,${base64}`, bytes: (base64.length * 3) / 4 };
+  return { src: `data:image/jpeg;base64,${base64}`, bytes: bytesInBase64(base64) };
 }

@@ -4,7 +4,7 @@ import { entriesUnder, putAll } from './indexedDb.web';
 import type { OpenPhotoFiles } from './photoFiles.types';
 
 const blobs = createStore('quotation-photos', 'blobs');
-const urls = new Map<string, string>();
+const open = new Map<string, DocumentPhoto>();
 
 export const openPhotoFiles: OpenPhotoFiles = (folder) => {
   const blobOf = async (name: string): Promise<Blob | null> => (await get<Blob>(folder + name, blobs)) ?? null;
@@ -12,11 +12,10 @@ export const openPhotoFiles: OpenPhotoFiles = (folder) => {
     putAll(blobs, [[folder + name, new Blob([bytes], { type: 'image/jpeg' })]], durable);
 
   async function opened(name: string): Promise<DocumentPhoto | null> {
-    const blob = await blobOf(name);
-    if (!blob) return null;
-    const src = urls.get(folder + name) ?? URL.createObjectURL(blob);
-    urls.set(folder + name, src);
-    return { src, bytes: blob.size, file: blob };
+    const key = folder + name;
+    const file = open.has(key) ? null : await blobOf(name);
+    if (file && !open.has(key)) open.set(key, { src: URL.createObjectURL(file), bytes: file.size, file });
+    return open.get(key) ?? null;
   }
 
   return {
@@ -31,9 +30,9 @@ export const openPhotoFiles: OpenPhotoFiles = (folder) => {
       const keys = names.map((name) => folder + name);
       await delMany(keys, blobs);
       for (const key of keys) {
-        const url = urls.get(key);
-        if (url) URL.revokeObjectURL(url);
-        urls.delete(key);
+        const photo = open.get(key);
+        if (photo) URL.revokeObjectURL(photo.src);
+        open.delete(key);
       }
     },
   };

@@ -7,16 +7,15 @@ import { HStack } from '@/components/ui/Stacks';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { palette, sizes, space } from '@/constants/theme';
-import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
+import { useCurrentRoom, useEditor } from '@/hooks/editor/useEditor';
 import { useEditorScan } from '@/hooks/editor/useEditorScan';
-import { roomTitle } from '@/services/editor/wording';
 import { OpenLineDock } from './OpenLineDock';
 import { ProductFinder } from './ProductFinder';
 import { LiveTotal } from './TotalsBar';
 
 function AddingBar(): ReactElement {
   const editor = useEditor();
-  const room = useEditorState(({ copy }) => copy.rooms.length > 0 && roomTitle(copy.currentRoom));
+  const room = useCurrentRoom();
   return (
     <HStack style={styles.bar}>
       <LiveTotal small />

@@ -1,11 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { contactLine, CustomerName } from '@/components/customers/CustomerName';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { HStack, VStack } from '@/components/ui/Stacks';
-import { Txt } from '@/components/ui/Txt';
+import { HStack } from '@/components/ui/Stacks';
 import { palette, space } from '@/constants/theme';
 import { useEditor, useEditorState, useWhenWanted } from '@/hooks/editor/useEditor';
 import { useReveal } from '@/hooks/editor/useReveal';
@@ -19,27 +19,17 @@ export function CustomerChoice(): ReactElement {
   const customer = useRow('customers', customerId);
   const error = useEditorState(({ refusal }) => refusal.customerId);
   useWhenWanted('customerId', () => reveal(block.current));
-  const details = customer ? [customer.phone, customer.address].filter(Boolean).join(' · ') : '';
   return (
     <View ref={block} style={{ gap: space.sm }}>
       <SectionHeading title="Customer" />
       <Card
-        label={customer ? `Customer: ${customer.name} ${details}` : 'Choose a customer'}
+        label={customer ? `Customer: ${customer.name} ${contactLine(customer)}` : 'Choose a customer'}
         onPress={() => editor.openSheet({ kind: 'customer' })}
         style={[{ padding: 10 }, !!error && { borderColor: palette.danger }]}
       >
         <HStack gap={space.md}>
           <IconTile round name={customer ? 'person' : 'person-add-outline'} />
-          <VStack grow gap={0}>
-            <Txt variant="amount" numberOfLines={1}>
-              {customer?.name ?? 'Choose a customer'}
-            </Txt>
-            {details !== '' && (
-              <Txt variant="meta" numberOfLines={1}>
-                {details}
-              </Txt>
-            )}
-          </VStack>
+          <CustomerName customer={customer ?? { name: 'Choose a customer' }} />
           <Icon name="chevron-down" size={18} />
         </HStack>
       </Card>

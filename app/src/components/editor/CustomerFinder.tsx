@@ -2,9 +2,10 @@ import type { Customer } from '@quotation/domain/records/customer';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CustomerFields } from '@/components/customers/CustomerFields';
+import { CustomerName } from '@/components/customers/CustomerName';
 import { Button } from '@/components/ui/Button';
 import { Icon, IconTile } from '@/components/ui/Icon';
-import { HStack, VStack } from '@/components/ui/Stacks';
+import { HStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
 import { useEditor } from '@/hooks/editor/useEditor';
@@ -63,12 +64,7 @@ export function CustomerFinder(): ReactElement {
         <OptionRow {...option}>
           <IconTile round name={'name' in item ? 'person-outline' : 'add'} tone={'name' in item ? 'grey' : 'accent'} />
           {'name' in item ? (
-            <VStack grow gap={0}>
-              <Txt numberOfLines={1}>{item.name}</Txt>
-              <Txt variant="meta" numberOfLines={1}>
-                {[item.phone, item.address].filter(Boolean).join(' · ') || 'No phone'}
-              </Txt>
-            </VStack>
+            <CustomerName customer={item} />
           ) : (
             <Txt grow color={palette.accent} numberOfLines={2}>
               {searched === '' ? 'Add a new customer' : `Add “${searched}” as a new customer`}

@@ -10,7 +10,7 @@ import { RevealContext, useReveal, useRevealingScroll } from '@/hooks/editor/use
 import { useToday } from '@/hooks/useToday';
 import { CustomerChoice } from './CustomerChoice';
 import { EditorInput } from './EditorInput';
-import { OldPricesNotice, SentMeanwhileNotice } from './EditorNotices';
+import { OldPricesNotice, OldTaxNotice, SentMeanwhileNotice } from './EditorNotices';
 import { LineList } from './LineList';
 
 function NotesAndValidity(): ReactElement {
@@ -58,6 +58,7 @@ export function EditorForm(): ReactElement {
       <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
         <View ref={contentRef} collapsable={false} style={[pageColumn, styles.content]}>
           <SentMeanwhileNotice />
+          <OldTaxNotice />
           <OldPricesNotice />
           <CustomerChoice />
           <LineList />

@@ -1,14 +1,16 @@
+import { showNumber } from '@quotation/domain/money';
 import type { Product } from '@quotation/domain/records/product';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { HStack } from '@/components/ui/Stacks';
 import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
 import { useRow } from '@/hooks/useRow';
 import { useRows } from '@/hooks/useRows';
+import { useShop } from '@/hooks/useShop';
 import { useShopStore } from '@/hooks/useShopStore';
 import { differsFromCatalogue } from '@/services/editor/readLine';
-import { counted } from '@/services/editor/wording';
+import { counted } from '@/services/counted';
 import { workingCopiesOf } from '@/services/editor/WorkingCopies';
 import type { WorkingCopy } from '@/services/editor/workingCopy';
 
@@ -28,6 +30,24 @@ export function SentMeanwhileNotice(): ReactElement | null {
   const status = useRow('quotations', editor.state.copy.id)?.status ?? 'draft';
   if (status === 'draft' || editor.sending) return null;
   return <Notice tone="amber" message="This quotation was sent meanwhile. What you save here becomes a quotation of its own." />;
+}
+
+/** A draft or a duplicate keeps the rate that it began with, which the shop may have changed since. */
+export function OldTaxNotice(): ReactElement | null {
+  const editor = useEditor();
+  const { taxPct, taxLabel } = useShop();
+  const quoted = useEditorState(({ copy }) => copy.taxPct);
+  const [kept, setKept] = useState(false);
+  if (quoted === taxPct || kept) return null;
+  const [old, now] = [quoted, taxPct].map((rate) => `${showNumber(rate)}%`);
+  return (
+    <Notice tone="amber" message={`This quotation has ${taxLabel} at ${old}. The shop's rate is now ${now}.`}>
+      <HStack>
+        <Button grow compact kind="outline" title={`Keep ${old}`} onPress={() => setKept(true)} />
+        <Button grow compact title={`Use ${now}`} onPress={() => editor.apply({ type: 'set', changes: { taxPct } })} />
+      </HStack>
+    </Notice>
+  );
 }
 
 export function OldPricesNotice(): ReactElement | null {

@@ -6,12 +6,11 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
 import { takesScans } from '@/hooks/editor/editorView';
-import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
+import { useCurrentRoom, useEditor, useEditorState } from '@/hooks/editor/useEditor';
 import { useEditorScan } from '@/hooks/editor/useEditorScan';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useRow } from '@/hooks/useRow';
 import { useTypedScans } from '@/hooks/useTypedScans';
-import { roomTitle } from '@/services/editor/wording';
 import { holdsWork } from '@/services/editor/workingCopy';
 import { ActionButtons } from './ActionButtons';
 import { EditorForm } from './EditorForm';
@@ -23,7 +22,7 @@ import { TotalsPanel } from './TotalsPanel';
 
 function CatalogueColumn(): ReactElement {
   const editor = useEditor();
-  const room = useEditorState(({ copy }) => copy.rooms.length > 0 && roomTitle(copy.currentRoom));
+  const room = useCurrentRoom();
   useEffect(() => editor.show({ wanted: editor.state.wanted ?? 'catalogue' }), [editor]);
   return (
     <View role="region" aria-label="Catalogue" style={[styles.side, styles.catalogue]}>

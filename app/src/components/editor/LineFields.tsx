@@ -1,5 +1,5 @@
 import { areaObstacle } from '@quotation/domain/area';
-import { unitName } from '@quotation/domain/units';
+import { unitName, type Unit } from '@quotation/domain/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -8,13 +8,13 @@ import { FieldError } from '@/components/ui/Field';
 import { HStack, VStack } from '@/components/ui/Stacks';
 import { sizes, space } from '@/constants/theme';
 import { faultsOf } from '@/hooks/editor/editorView';
-import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
+import { useEditor, useEditorState, useLineState } from '@/hooks/editor/useEditor';
 import { useRow } from '@/hooks/useRow';
-import type { EntryUnit, TypedLine } from '@/services/editor/workingCopy';
+import type { EntryUnit } from '@/services/editor/workingCopy';
 import { CoverNote } from './CoverNote';
-import { LineInput, useLineChange } from './LineInput';
+import { LineInput } from './LineInput';
 
-function entryChoices({ unit }: TypedLine): Choice<EntryUnit>[] {
+function entryChoices(unit: Unit): Choice<EntryUnit>[] {
   return [
     { value: 'sqft', title: unitName('sqft') },
     { value: 'sqm', title: unitName('sqm') },
@@ -28,24 +28,33 @@ export interface LineFieldEvents {
   onFocus?: () => void;
 }
 
-/** What is typed for nearly every line. */
-export function LineFields({ line, onDone, onFocus }: LineFieldEvents & { line: TypedLine }): ReactElement {
+function Remark({ id }: { id: string }): ReactElement | null {
+  const line = useEditorState(({ lines }) => lines.get(id));
+  const fault = useLineState(id, (held, state) => faultsOf(state, held).find(([field]) => field !== 'nameSnapshot')?.[1]);
+  if (fault) return <FieldError message={fault} />;
+  return line && areaObstacle(line) === null ? <CoverNote line={line} /> : null;
+}
+
+/** What is typed for nearly every line. A keystroke redraws its own field and the remark, and none of the rest. */
+export function LineFields({ id, onDone, onFocus }: LineFieldEvents & { id: string }): ReactElement | null {
   const editor = useEditor();
-  const change = useLineChange(line);
-  const isTile = useRow('products', line.productId)?.category === 'tile';
-  const fault = useEditorState((state) => faultsOf(state, line).find(([field]) => field !== 'nameSnapshot')?.[1]);
-  const { id, entry } = line;
-  const takesArea = areaObstacle(line) === null;
-  const each = { line, grow: true, hideError: true, enterKeyHint: 'done', onSubmitEditing: onDone, onFocus } as const;
+  const productId = useLineState(id, (line) => line.productId);
+  const entry = useLineState(id, (line) => line.entry);
+  const unit = useLineState(id, (line) => line.unit);
+  const takesArea = useLineState(id, (line) => areaObstacle(line) === null);
+  const isTile = useRow('products', productId)?.category === 'tile';
+  if (!entry || !unit) return null;
+
+  const each = { lineId: id, grow: true, hideError: true, enterKeyHint: 'done', onSubmitEditing: onDone, onFocus } as const;
   const chooseEntry = (next: EntryUnit): void => {
-    change({ entry: next });
+    editor.changeLine(id, { entry: next });
     editor.show({ wanted: `${id}.amount` });
   };
   return (
     <VStack gap={space.sm}>
-      {line.productId === null && (
+      {productId === null && (
         <LineInput
-          line={line}
+          lineId={id}
           field="nameSnapshot"
           kind="text"
           label="Description"
@@ -63,12 +72,11 @@ export function LineFields({ line, onDone, onFocus }: LineFieldEvents & { line: 
         )}
         <LineInput {...each} field="lineDiscountPct" label="Discount %" placeholder="0" />
       </HStack>
-      <FieldError message={fault} />
-      {!fault && takesArea && <CoverNote line={line} />}
+      <Remark id={id} />
       <HStack wrap gap={0} justify="flex-end">
         {(takesArea || isTile || entry !== 'qty') && (
           <View style={styles.entry}>
-            <Segmented label="Entered as" choices={entryChoices(line)} value={entry} onChange={chooseEntry} />
+            <Segmented label="Entered as" choices={entryChoices(unit)} value={entry} onChange={chooseEntry} />
           </View>
         )}
         <HStack gap={0}>
@@ -82,7 +90,7 @@ export function LineFields({ line, onDone, onFocus }: LineFieldEvents & { line: 
             style={styles.link}
             onPress={() => editor.openSheet({ kind: 'line', id })}
           />
-          <IconButton icon="trash-outline" label="Remove line" onPress={() => editor.removeLine(line)} />
+          <IconButton icon="trash-outline" label="Remove line" onPress={() => editor.removeLine(id)} />
         </HStack>
       </HStack>
     </VStack>

@@ -6,7 +6,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { HStack, VStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
-import { useEditor, useEditorState, useWhenWanted } from '@/hooks/editor/useEditor';
+import { useCurrentRoom, useEditor, useEditorState, useWhenWanted } from '@/hooks/editor/useEditor';
 import { useReveal } from '@/hooks/editor/useReveal';
 import { useDrawnLines } from '@/hooks/useDrawnLines';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -21,7 +21,7 @@ function AddButtons({ findProducts }: { findProducts: () => void }): ReactElemen
   const editor = useEditor();
   const reveal = useReveal();
   const block = useRef<View>(null);
-  const room = useEditorState(({ copy }) => copy.rooms.length > 0 && roomTitle(copy.currentRoom));
+  const room = useCurrentRoom();
   const error = useEditorState(({ copy, refusal }) => readCopy(copy).errors.lines ?? refusal.lines);
   useWhenWanted('lines', () => reveal(block.current));
   return (

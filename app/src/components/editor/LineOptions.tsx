@@ -16,13 +16,13 @@ import { useShop } from '@/hooks/useShop';
 import { readLine } from '@/services/editor/readLine';
 import type { TypedLine } from '@/services/editor/workingCopy';
 import { newId } from '@/services/newId';
-import { LineInput, useLineChange } from './LineInput';
+import { LineInput } from './LineInput';
 import { LineSummary } from './LineSummary';
 
 const UNIT_CHOICES = UNITS.map((unit) => ({ value: unit, title: unitName(unit) }));
 
 function PhotoChoice({ line }: { line: TypedLine }): ReactElement | null {
-  const change = useLineChange(line);
+  const editor = useEditor();
   const inCatalogue = useRow('products', line.productId)?.photoPaths ?? [];
   const paths = [...new Set([...inCatalogue, line.photoPath])].filter((path) => path !== undefined);
   if (paths.length < 2 && paths[0] === line.photoPath) return null;
@@ -35,7 +35,7 @@ function PhotoChoice({ line }: { line: TypedLine }): ReactElement | null {
             role="radio"
             label={`Photo ${index + 1}`}
             aria-checked={path === line.photoPath}
-            onPress={() => change({ photoPath: path })}
+            onPress={() => editor.changeLine(line.id, { photoPath: path })}
             style={[styles.photo, path === line.photoPath && styles.chosenPhoto]}
           >
             <Photo path={path} size={54} />
@@ -98,30 +98,36 @@ function Arrangement({ line }: { line: TypedLine }): ReactElement {
 /** All that a line has beyond its quick fields. Each change takes effect at once. */
 export function LineOptions({ line }: { line: TypedLine }): ReactElement {
   const { taxLabel } = useShop();
-  const change = useLineChange(line);
+  const editor = useEditor();
+  const { id } = line;
   const taxPct = useEditorState(({ copy }) => copy.taxPct);
   const sold = readLine(line, taxPct).priced?.input;
   return (
     <VStack>
-      <LineSummary line={line} fieldsOut={false} />
+      <LineSummary id={id} fieldsOut={false} />
       <Hairline />
       {line.productId === null && (
         <Field label="Priced per">
-          <Segmented label="Priced per" choices={UNIT_CHOICES} value={line.unit} onChange={(unit) => change({ unit })} />
+          <Segmented
+            label="Priced per"
+            choices={UNIT_CHOICES}
+            value={line.unit}
+            onChange={(unit) => editor.changeLine(id, { unit })}
+          />
         </Field>
       )}
       <HStack align="flex-start">
-        <LineInput grow line={line} field="unitPrice" label={`Rate per ${unitName(line.unit)}`} />
-        <LineInput grow line={line} field="taxPct" label={`${taxLabel} %`} placeholder={typedText(taxPct)} />
+        <LineInput grow lineId={id} field="unitPrice" label={`Rate per ${unitName(line.unit)}`} />
+        <LineInput grow lineId={id} field="taxPct" label={`${taxLabel} %`} placeholder={typedText(taxPct)} />
       </HStack>
       <Checkbox
         title={`The rate includes ${taxLabel}`}
         checked={!!line.priceIncludesTax}
-        onChange={(included) => change({ priceIncludesTax: included || undefined })}
+        onChange={(included) => editor.changeLine(id, { priceIncludesTax: included || undefined })}
       />
       {line.entry !== 'qty' && (
         <LineInput
-          line={line}
+          lineId={id}
           field="qtyOverride"
           label={`Quantity to sell (${unitName(line.unit, 2)})`}
           placeholder={typedText(sold?.qty)}
@@ -129,7 +135,7 @@ export function LineOptions({ line }: { line: TypedLine }): ReactElement {
         />
       )}
       <PhotoChoice line={line} />
-      <LineInput line={line} field="note" kind="text" label="Note on this line" placeholder="Printed under its name" />
+      <LineInput lineId={id} field="note" kind="text" label="Note on this line" placeholder="Printed under its name" />
       <Arrangement line={line} />
     </VStack>
   );

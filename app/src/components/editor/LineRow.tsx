@@ -3,7 +3,7 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { palette, radii, space } from '@/constants/theme';
 import { faultsOf, isAdding } from '@/hooks/editor/editorView';
-import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
+import { useEditor, useEditorState, useLineState } from '@/hooks/editor/useEditor';
 import { useReveal } from '@/hooks/editor/useReveal';
 import { LineFields } from './LineFields';
 import { lineName, LineSummary } from './LineSummary';
@@ -13,12 +13,12 @@ export const LineRow = memo(function LineRow({ id, amongMany }: { id: string; am
   const editor = useEditor();
   const reveal = useReveal();
   const card = useRef<View>(null);
-  const line = useEditorState((state) => state.lines.get(id));
+  const name = useLineState(id, lineName);
   const open = useEditorState((state) => state.openLineId === id && !isAdding(state));
-  const faulty = useEditorState((state) => !!line && faultsOf(state, line).length > 0);
+  const faulty = useLineState(id, (line, state) => faultsOf(state, line).length > 0);
   const refusal = useEditorState((state) => open && state.refusal);
   useEffect(() => void (refusal && reveal(card.current)), [refusal, reveal]);
-  if (!line) return null;
+  if (!name) return null;
 
   const close = (): void => {
     Keyboard.dismiss();
@@ -29,15 +29,15 @@ export const LineRow = memo(function LineRow({ id, amongMany }: { id: string; am
     <View
       ref={card}
       role="group"
-      aria-label={lineName(line)}
+      aria-label={name}
       style={[styles.card, amongMany && !open && styles.unpaintedOffScreen, faulty && styles.faulty, open && styles.open]}
     >
       <Tappable aria-expanded={open} onPress={toggle} style={styles.summary}>
-        <LineSummary line={line} fieldsOut={open} />
+        <LineSummary id={id} fieldsOut={open} />
       </Tappable>
       {open && (
         <View style={styles.fields} onLayout={() => reveal(card.current)}>
-          <LineFields line={line} onDone={close} />
+          <LineFields id={id} onDone={close} />
         </View>
       )}
     </View>

@@ -7,7 +7,7 @@ import { HStack, VStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space, tones } from '@/constants/theme';
 import { faultsOf } from '@/hooks/editor/editorView';
-import { useEditorState } from '@/hooks/editor/useEditor';
+import { useEditorState, useLineState } from '@/hooks/editor/useEditor';
 import { useRow } from '@/hooks/useRow';
 import { useShop } from '@/hooks/useShop';
 import { differsFromCatalogue, readLine } from '@/services/editor/readLine';
@@ -31,10 +31,13 @@ function CatalogueMark({ line }: { line: TypedLine }): ReactElement | null {
 }
 
 /** Photo, name, working and total. With its fields out, they carry the messages. */
-export function LineSummary({ line, fieldsOut }: { line: TypedLine; fieldsOut: boolean }): ReactElement {
+export function LineSummary({ id, fieldsOut }: { id: string; fieldsOut: boolean }): ReactElement | null {
   const shop = useShop();
   const taxPct = useEditorState(({ copy }) => copy.taxPct);
-  const fault = useEditorState((state) => faultsOf(state, line)[0]?.[1]);
+  const line = useEditorState(({ lines }) => lines.get(id));
+  const fault = useLineState(id, (held, state) => faultsOf(state, held)[0]?.[1]);
+  if (!line) return null;
+
   const { priced, missing } = readLine(line, taxPct);
   const specs = showSpecs(line);
   const todo = Object.values(missing)[0];

@@ -12,14 +12,22 @@ import { useShop } from '@/hooks/useShop';
 import { readLine } from '@/services/editor/readLine';
 import { roomTitle } from '@/services/editor/wording';
 
-export function RoomHeading({ room, onAdd }: { room: string | null; onAdd: () => void }): ReactElement {
-  const editor = useEditor();
+function Subtotal({ room }: { room: string | null }): ReactElement {
   const { currency } = useShop();
-  const current = useEditorState(({ copy }) => copy.currentRoom === room);
   const subtotal = useEditorState(({ copy }) => {
     const priced = linesIn(copy, room).map((line) => readLine(line, copy.taxPct).priced);
     return priced.includes(null) ? null : roomSubtotal(priced.filter((line) => line !== null));
   });
+  return (
+    <Txt color={palette.inkMiddle} style={{ marginRight: space.xs }}>
+      {subtotal !== null && showMoney(subtotal, currency)}
+    </Txt>
+  );
+}
+
+export function RoomHeading({ room, onAdd }: { room: string | null; onAdd: () => void }): ReactElement {
+  const editor = useEditor();
+  const current = useEditorState(({ copy }) => copy.currentRoom === room);
   const title = roomTitle(room);
   const add = (): void => {
     editor.apply({ type: 'enterRoom', room });
@@ -32,9 +40,7 @@ export function RoomHeading({ room, onAdd }: { room: string | null; onAdd: () =>
         <Txt grow variant="amount" role="heading" aria-level={3} numberOfLines={1}>
           {title}
         </Txt>
-        <Txt color={palette.inkMiddle} style={{ marginRight: space.xs }}>
-          {subtotal !== null && showMoney(subtotal, currency)}
-        </Txt>
+        <Subtotal room={room} />
       </HStack>
       <IconButton icon="add" label={`Add to ${title}`} onPress={add} />
       <IconButton

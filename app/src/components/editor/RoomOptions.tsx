@@ -5,7 +5,8 @@ import { Hairline, HStack, VStack } from '@/components/ui/Stacks';
 import { space } from '@/constants/theme';
 import { linesIn } from '@/hooks/editor/reducer';
 import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
-import { counted, roomTitle } from '@/services/editor/wording';
+import { counted } from '@/services/counted';
+import { roomTitle } from '@/services/editor/wording';
 import { EditorInput } from './EditorInput';
 
 export function RoomOptions({ room }: { room: string | null }): ReactElement {

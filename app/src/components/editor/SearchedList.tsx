@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, Platform, StyleSheet, useWindowDimensions, View, type TextInputKeyPressEvent } from 'react-native';
-import { space } from '@/constants/theme';
+import { LARGEST_TEXT, space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { EditorInput } from './EditorInput';
 
@@ -18,17 +18,13 @@ interface SearchedListProps<T> {
   render: (item: T, option: { marked: boolean; onPress: () => void }) => ReactElement;
   onChoose: (item: T) => void;
   empty?: ReactElement;
-  /** Stands under the search field. */
-  children?: ReactNode;
 }
 
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
-/** As far as Txt lets text grow. */
-const LARGEST_TEXT = 1.6;
 
 /** A search field over its results. The arrow keys move through them, and Enter chooses one. */
 export function SearchedList<T>(props: SearchedListProps<T>): ReactElement {
-  const { items, rowHeight, query, onQuery, render, onChoose, empty, children, ...field } = props;
+  const { items, rowHeight, query, onQuery, render, onChoose, empty, ...field } = props;
   const wide = useIsWide();
   const height = rowHeight * Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGEST_TEXT);
   const list = useRef<FlatList<T>>(null);
@@ -66,7 +62,6 @@ export function SearchedList<T>(props: SearchedListProps<T>): ReactElement {
           onBlur={() => setFocused(false)}
           onSubmitEditing={() => items[at] && onChoose(items[at])}
         />
-        {children}
       </View>
       <View style={styles.whole}>
         <FlatList
@@ -93,5 +88,5 @@ export function SearchedList<T>(props: SearchedListProps<T>): ReactElement {
 
 const styles = StyleSheet.create({
   whole: { flex: 1, overflow: 'hidden' },
-  search: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
+  search: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -11,7 +11,7 @@ import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useRow } from '@/hooks/useRow';
 import { useShop } from '@/hooks/useShop';
 import { readCopy } from '@/services/editor/readCopy';
-import { counted } from '@/services/editor/wording';
+import { counted } from '@/services/counted';
 import type { WorkingCopy } from '@/services/editor/workingCopy';
 
 export function WorkingCopyCard({ copy }: { copy: WorkingCopy }): ReactElement {

@@ -29,6 +29,11 @@ function pricingText(line: QuoteLine, { taxPct, currency }: Pricing): string {
   return parts.filter(Boolean).join(', ');
 }
 
+/** Each save brings every line as a new object. */
+function saysTheSame(before: object, after: object): boolean {
+  return JSON.stringify(before) === JSON.stringify(after);
+}
+
 const QuotedLine = memo(function QuotedLine({ line, ...pricing }: Pricing & { line: QuoteLine }): ReactElement {
   const specs = showSpecs(line);
   const working = showWorking(line);
@@ -60,7 +65,7 @@ const QuotedLine = memo(function QuotedLine({ line, ...pricing }: Pricing & { li
       </HStack>
     </Card>
   );
-});
+}, saysTheSame);
 
 /** Read-only lines under their own headings: a room each, with its subtotal, or else "Items". */
 export const QuotedLines = memo(function QuotedLines({

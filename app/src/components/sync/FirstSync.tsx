@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useWaited } from '@/hooks/useWaited';
-import { counted } from '@/services/editor/wording';
+import { counted } from '@/services/counted';
 
 /** An ordinary start is over sooner, and shows none of this. */
 const BLANK_MS = 400;

@@ -8,7 +8,7 @@ import { Txt } from '@/components/ui/Txt';
 import { sizes, space, tones, type Tone } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import type { SyncStatus } from '@/services/sync/types';
-import { counted } from '@/services/editor/wording';
+import { counted } from '@/services/counted';
 
 function mostUrgent({ storageProblem, failed, notices }: SyncStatus): { text: string; tone: Tone } | null {
   if (storageProblem) return { text: storageProblem, tone: 'red' };

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { palette, radii } from '@/constants/theme';
 import { usePhoto } from '@/hooks/usePhoto';
@@ -18,7 +18,14 @@ interface PhotoProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Photo({ path, size = 44, full, label = '', placeholder = 'image-outline', style }: PhotoProps): ReactElement {
+export const Photo = memo(function Photo({
+  path,
+  size = 44,
+  full,
+  label = '',
+  placeholder = 'image-outline',
+  style,
+}: PhotoProps): ReactElement {
   const thumb = usePhoto(path, 'thumb');
   const uri = usePhoto(full ? path : null, 'full') ?? thumb;
   return (
@@ -38,7 +45,7 @@ export function Photo({ path, size = 44, full, label = '', placeholder = 'image-
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

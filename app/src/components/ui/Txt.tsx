@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { palette, typeScale } from '@/constants/theme';
+import { LARGEST_TEXT, palette, typeScale } from '@/constants/theme';
 import { sharedStyle } from './sharedStyle';
 
 export interface TxtProps extends TextProps {
@@ -16,7 +16,7 @@ export function Txt({ variant = 'body', color, align, grow, style, ...rest }: Tx
   const ink = color ?? (variant === 'meta' ? palette.inkMuted : palette.ink);
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={LARGEST_TEXT}
       {...rest}
       style={[
         variants[variant],

@@ -8,6 +8,7 @@ import { newId } from '@/services/newId';
 import { problemOf } from '@/services/problemOf';
 import { showToast } from '@/services/prompts';
 import { isQuickField, outlineOf, standingRefusal, type EditorSheet, type EditorView, type RoomOutline } from './editorView';
+import { dropsMeasurements, type LineChanges } from './lineEdits';
 import { editedCopy, lineOfProduct, type Edit } from './reducer';
 
 export interface EditorState extends EditorView {
@@ -60,7 +61,8 @@ export class EditorSession {
   apply(edit: Edit): boolean {
     // An Undo can outlive its editor, so the copy is taken as it now stands.
     const copy = this.copies.get(this.state.copy.id);
-    if (!copy) return false;
+    // What is being sent is already on its way into the PDF.
+    if (!copy || this.sending) return false;
     try {
       this.copies.put(editedCopy(copy, edit));
     } catch (error) {
@@ -78,8 +80,16 @@ export class EditorSession {
     showToastAfterSheet(message, { action: { label: 'Undo', onPress: () => this.apply(undo) } });
   }
 
-  removeLine({ id, nameSnapshot }: TypedLine): void {
-    this.applyWithUndo({ type: 'removeLine', id }, [id], `Removed ${nameSnapshot.slice(0, 40) || 'the line'}`);
+  changeLine(id: string, changes: LineChanges): void {
+    const line = this.state.lines.get(id);
+    const edit = { type: 'changeLine', id, changes } as const;
+    if (line && dropsMeasurements(line, changes)) this.applyWithUndo(edit, [id], 'Measurements cleared');
+    else this.apply(edit);
+  }
+
+  removeLine(id: string): void {
+    const name = this.state.lines.get(id)?.nameSnapshot.slice(0, 40);
+    this.applyWithUndo({ type: 'removeLine', id }, [id], `Removed ${name || 'the line'}`);
   }
 
   /** Opens the product's line in the current room, adding it if there is none. Null when it was refused. */

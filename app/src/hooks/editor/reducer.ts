@@ -8,7 +8,7 @@ import type { TypedLine, TypedMeasurements, WorkingCopy } from '@/services/edito
 import { changedLine, measuredLine, type LineChanges } from './lineEdits';
 
 type CopyChanges = Partial<
-  Pick<WorkingCopy, 'customerId' | 'discountKind' | 'discount' | 'roundTotal' | 'notes' | 'validUntil' | 'oldPrices'>
+  Pick<WorkingCopy, 'customerId' | 'taxPct' | 'discountKind' | 'discount' | 'roundTotal' | 'notes' | 'validUntil' | 'oldPrices'>
 >;
 
 /** A room of null stands for the lines that are in none. New ids come with the edit, which keeps the reducer pure. */

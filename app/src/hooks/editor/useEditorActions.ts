@@ -5,6 +5,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { contentOfCopy, editorField } from '@/services/editor/readCopy';
 import { problemOf } from '@/services/problemOf';
 import { showToast } from '@/services/prompts';
+import { isStored } from '@/services/quotations/isStored';
 import type { DraftRequest } from '@/services/quotations/sending';
 import { toastProblem, useAction } from '../useAction';
 import { useIsWide } from '../useIsWide';
@@ -62,7 +63,7 @@ export function useEditorActions(): EditorActions {
 
   const saveDraft = async (): Promise<void> => {
     const { id, content, baseUpdatedAt, createdAt, duplicatedFromId } = request();
-    const isNew = !store.row('quotations', id);
+    const isNew = !(await isStored(store, { id, baseUpdatedAt }));
     if (isNew && !content.customerId && content.lines.length === 0)
       throw invalid('lines', 'Add a line or a customer before saving');
     const saved = isNew

@@ -9,7 +9,7 @@ import { PageList } from '@/components/ui/PageList';
 import type { ScreenProps } from '@/constants/routes';
 import { useTagPrinting } from '@/hooks/useTagPrinting';
 import { TAG_LAYOUTS, type TagLayout } from '@/services/documents/tags/layouts';
-import { counted } from '@/services/editor/wording';
+import { counted } from '@/services/counted';
 
 const LAYOUT_CHOICES = Object.values<TagLayout>(TAG_LAYOUTS).map((value) => ({ value, title: value.title }));
 

@@ -3,12 +3,9 @@ import { showWorking } from '@quotation/domain/lineText';
 import { showMoney, showNumber, showQuantity, showRate } from '@quotation/domain/money';
 import type { Letterhead } from '@quotation/domain/records/shop';
 import { rateBeforeTax } from '@quotation/domain/totals';
+import { counted } from '@/services/counted';
 import type { CopyReading } from './readCopy';
 import type { PricedLine } from './readLine';
-
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** `18 pieces`, or `330 sq ft + 8% → 23 boxes, 356.5 sq ft` */
 export function showAmount({ input }: PricedLine): string {

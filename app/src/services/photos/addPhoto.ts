@@ -1,5 +1,6 @@
 import { LIMITS } from '@quotation/domain/limits';
 import { SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
+import { bytesInBase64 } from '@/platform/documentPhoto';
 import { pictureTools } from '@/platform/pictures';
 import type { Picture } from '@/platform/pictures.types';
 import type { PhotoLibrary } from '../sync/types';
@@ -19,7 +20,7 @@ function fitted(context: ImageManipulatorContext, size: Omit<Picture, 'uri'>, ed
 async function jpegWithinLimit(image: ImageRef): Promise<string> {
   for (const compress of QUALITIES) {
     const { uri, base64 = '' } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
-    if ((base64.length * 3) / 4 <= LIMITS.photoBytes) return uri;
+    if (bytesInBase64(base64) <= LIMITS.photoBytes) return uri;
     pictureTools.discard(uri);
   }
   throw new Error('This picture cannot be made smaller than 1 MB');

@@ -8,6 +8,7 @@ import { dayOf } from '@quotation/domain/shopTime';
 import type { PagesJob } from '@/services/documents/quotation/pages';
 import { validate } from '@/services/validation/validate';
 import { pdfOf, type MadePdf } from './handOver';
+import { isStored } from './isStored';
 
 /** A draft as it stands in the editor, whether or not it has been saved. */
 export interface DraftRequest {
@@ -44,7 +45,7 @@ export async function sendDraft(
   const content = contentOf(draft);
   const printed = patchedQuotation(draft, { status: 'sent' }, writer, store.row('customers', draft.customerId ?? ''));
 
-  const isNew = !store.row('quotations', id);
+  const isNew = !(await isStored(store, request));
   if (isNew)
     await store.create('quotations', { ...content, id, createdAt: draft.createdAt, duplicatedFromId: draft.duplicatedFromId });
   const pdf = await pdfOf(printed, job).catch(async (cause: unknown) => {

@@ -2,6 +2,7 @@ import { amountInWords } from '@quotation/domain/amountInWords';
 import { footerRows, type FooterRow } from '@quotation/domain/footerRows';
 import { showMoney, showQuantity } from '@quotation/domain/money';
 import { boxCount, savingOf } from '@quotation/domain/totals';
+import { counted } from '@/services/counted';
 import { heightOf } from '../paginate';
 import { block, cell, figureWidth, gap, kept, stack, textLine, textLines, type Block } from './blocks';
 import type { Printable } from './printable';
@@ -27,8 +28,7 @@ function sumRow({ label, amount, role }: FooterRow, currency: string): Block {
 function inWords({ quotation, shop }: Printable): Block[] {
   const saving = savingOf(quotation.lines, quotation);
   const boxes = boxCount(quotation.lines);
-  const count = quotation.lines.length;
-  const load = [`${count} ${count === 1 ? 'item' : 'items'}`, boxes > 0 && showQuantity(boxes, 'box')].filter(Boolean);
+  const load = [counted(quotation.lines.length, 'item'), boxes > 0 && showQuantity(boxes, 'box')].filter(Boolean);
   return [
     gap(4),
     textLine('label', 'TOTAL IN WORDS'),
