@@ -17,6 +17,11 @@ export const divideUpToWhole: Division = division(0, Big.roundUp);
 export const ZERO: Big = new Big(0);
 export const ONE: Big = new Big(1);
 export const HUNDREDTH: Big = new Big('0.01');
+const HUNDRED: Big = new Big(100);
+
+const REMEMBERED_FACTORS = 100;
+/** A shop uses the same few percentages on every line. */
+const factors = new Map<number, Big>();
 
 export function roundMoney(value: Big): Big {
   return value.round(2, Big.roundHalfUp);
@@ -32,7 +37,10 @@ export function roundWhole(value: Big): Big {
 
 /** 1 + pct/100, exactly. A negative percentage gives the factor of a discount. */
 export function percentFactor(pct: number): Big {
-  return pct === 0 ? ONE : HUNDREDTH.times(pct).plus(ONE);
+  if (factors.size > REMEMBERED_FACTORS) factors.clear();
+  const factor = factors.get(pct) ?? HUNDREDTH.times(pct).plus(ONE);
+  factors.set(pct, factor);
+  return factor;
 }
 
 /** For JSON and display. Never gives -0. */
@@ -46,7 +54,7 @@ export function sumMoney(amounts: readonly number[]): number {
 
 /** Hundredths of the currency, for integer columns and sums. */
 export function toMinorUnits(amount: Big.BigSource): number {
-  return plain(new Big(amount).times(100));
+  return plain(HUNDRED.times(amount));
 }
 
 export function fromMinorUnits(minor: number | string): number {

@@ -9,8 +9,6 @@ interface NumberRule {
   sign?: 'currency' | 'percent';
 }
 
-const MEASURE: NumberRule = { decimals: 4, allowsZero: false, max: 1e6, outOfRange: 'must be above 0 and at most 1,000,000' };
-
 /** Each kind of number is declared once, for typed fields and for the API. */
 const NUMBER_RULES = {
   price: {
@@ -28,7 +26,7 @@ const NUMBER_RULES = {
     sign: 'currency',
   },
   percent: { decimals: 4, allowsZero: true, max: 100, outOfRange: 'must be between 0 and 100', sign: 'percent' },
-  quantity: MEASURE,
+  quantity: { decimals: 4, allowsZero: false, max: 1e6, outOfRange: 'must be above 0 and at most 1,000,000' },
   count: { decimals: 0, allowsZero: false, max: 10_000, outOfRange: 'must be between 1 and 10,000' },
   days: { decimals: 0, allowsZero: true, max: 3650, outOfRange: 'must be between 0 and 3,650' },
 } as const satisfies Record<string, NumberRule>;

@@ -1,3 +1,4 @@
+import { invalid, type RuleError } from '../errors';
 import type { CustomerInput, CustomerPatch } from '../schemas/customer';
 import { stamped, withChanges, type ShopRecord, type Writer } from './record';
 
@@ -23,6 +24,10 @@ export function newCustomer(input: CustomerInput, { shop, now }: Writer): Custom
 
 export function patchedCustomer(customer: Customer, patch: CustomerPatch): Customer {
   return withChanges(customer, patch, ['name', 'phone', 'email', 'address', 'notes']);
+}
+
+export function unknownCustomer(): RuleError {
+  return invalid('customerId', 'That customer is not in this shop');
 }
 
 export function addresseeOf({ name, phone, email, address }: Addressee): Addressee {

@@ -1,8 +1,8 @@
 import type { Instant } from '../calendar';
-import { conflict, invalid, refuseIfAny } from '../errors';
+import { conflict, refuseIfAny } from '../errors';
 import type { QuotationPatch } from '../schemas/quotation';
 import { dayOf } from '../shopTime';
-import { addresseeOf, type Addressee } from './customer';
+import { addresseeOf, unknownCustomer, type Addressee } from './customer';
 import { changedContent, CONTENT_FIELDS, pricedContent, sameContent, type Quotation, type QuotationStatus } from './quotation';
 import { mayBecome, sendingProblems, statusOn, withoutExpiry } from './quotationStatus';
 import type { Writer } from './record';
@@ -66,7 +66,7 @@ export function patchedQuotation(
   const sent = withContent(quotation, patch);
   refuseIfAny(sendingProblems(sent, day));
   const addressee = patch.customerSnapshot ?? customer;
-  if (!addressee) throw invalid('customerId', 'That customer is not in this shop');
+  if (!addressee) throw unknownCustomer();
   return {
     ...sent,
     status: to,

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { chmod, copyFile, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { copyTables, isEmpty, markRestored, shopIds } from '../db/copy';
-import { photosOnDisk, syncToDisk, type PhotoStore } from '../db/photoStore';
+import { photosOnDisk, syncToDisk, THUMB_ENDING, type PhotoStore } from '../db/photoStore';
 import { DATABASE_FILE, PHOTO_FOLDER, withStorage, withStoredData, type StoragePlace } from '../db/storage';
 import { OperatorError } from '../operatorError';
 
@@ -23,7 +23,7 @@ async function copyPhotos(shops: string[], from: PhotoStore, to: PhotoStore): Pr
     for (const name of await from.names(shopId)) {
       const bytes = await from.read(shopId, name);
       if (bytes) await to.add(shopId, name, bytes);
-      if (!name.endsWith('.thumb.jpg')) photos++;
+      if (!name.endsWith(THUMB_ENDING)) photos++;
     }
   }
   return { shops: shops.length, photos };

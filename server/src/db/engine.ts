@@ -6,8 +6,8 @@ import type { Db } from './tables';
 export interface Engine {
   kind: 'sqlite' | 'postgres';
   db: Db;
-  /** For long reads, which must not hold up other requests. */
-  reader: Db;
+  /** For the long reads of analytics and of broad searches, which must not hold up other requests, or each other. */
+  readers: Record<'analytics' | 'search', Db>;
   /** Set on PostgreSQL, where server processes tell each other of changes through it. */
   relay?: Relay;
   /** Set on SQLite. A quick condition that every document with these words meets, if its index can give one. */

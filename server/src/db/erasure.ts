@@ -44,10 +44,6 @@ export async function eraseAccounts(transaction: Db, column: 'id' | 'shop_id', v
   return ended.map(({ id }) => id);
 }
 
-export async function dropInvitations(db: Db, shopId: string): Promise<void> {
-  await db.deleteFrom('links').where('shop_id', '=', shopId).execute();
-}
-
 /** Member rows that still show the address of an account that is gone. */
 export function membersOfErasedAccounts(db: Db): Promise<{ shopId: string; uid: string }[]> {
   return db

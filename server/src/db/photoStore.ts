@@ -3,6 +3,9 @@ import { link, mkdir, open, readdir, readFile, rm, writeFile } from 'node:fs/pro
 import { dirname, join } from 'node:path';
 import { codeOf } from './failures';
 
+/** Ends the name of a photo's thumbnail, in place of `.jpg`. */
+export const THUMB_ENDING = '.thumb.jpg';
+
 export interface PhotoStore {
   names(shopId: string): Promise<string[]>;
   read(shopId: string, name: string): Promise<Buffer | undefined>;

@@ -20,7 +20,7 @@ export function openPostgres(connectionString: string): Engine {
   return {
     kind: 'postgres',
     db,
-    reader: db,
+    readers: { analytics: db, search: db },
     relay: relayThrough(pool),
     async lockSchema(transaction) {
       await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(transaction);

@@ -41,6 +41,12 @@ const insertUnlessTaken = forEachTable((table) =>
   ),
 );
 
+const setColumns = forEachTable((table) =>
+  prepared((db, { shopId, id, ...columns }: Partial<RecordRow> & { shopId: string; id: string }) =>
+    db.updateTable(table).set(columns).where('id', '=', id).where('shop_id', '=', shopId),
+  ),
+);
+
 export async function findRecord<R extends Resource>(
   db: Db,
   resource: R,
@@ -67,7 +73,7 @@ export async function updateRow(
   id: string,
   columns: Partial<RecordRow>,
 ): Promise<void> {
-  await db.updateTable(tableOf(resource)).set(columns).where('id', '=', id).where('shop_id', '=', shopId).execute();
+  await setColumns[resource](db, { ...columns, shopId, id });
 }
 
 export function changedRows(

@@ -67,11 +67,12 @@ export function openSqlite(file?: string): Engine {
   connection.pragma(`cache_size = -${CACHE_KB}`);
   connection.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const db = kyselyOn(new WriterDriver(connection));
-  const reader = file ? kyselyOn(new ReaderDriver(file)) : db;
+  const newReader = (): Db => (file ? kyselyOn(new ReaderDriver(file)) : db);
+  const readers = { analytics: newReader(), search: newReader() };
   return {
     kind: 'sqlite',
     db,
-    reader,
+    readers,
     narrowSearch: (shopId, words) => searchCandidates(db, shopId, words),
     lockSchema: async () => {},
     async scrub() {
@@ -81,7 +82,7 @@ export function openSqlite(file?: string): Engine {
       if (rows[0]?.busy) throw Object.assign(new Error('A reader still needs the write-ahead log'), { code: 'SQLITE_BUSY' });
     },
     async close() {
-      if (reader !== db) await reader.destroy();
+      if (file) for (const reader of Object.values(readers)) await reader.destroy();
       await db.destroy();
       connection.close();
     },

@@ -4,8 +4,7 @@ import { z } from 'zod';
 import { analyticsFor } from '../services/analytics';
 import type { Backend } from '../services/backend';
 import { staffOf } from '../services/sessions';
-import type { Api } from './api';
-import { unlessBlank } from './listQueries';
+import { unlessBlank, type Api } from './api';
 import { shapeOf } from './replies';
 
 const USUAL_DAYS = 30;

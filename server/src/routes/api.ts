@@ -13,6 +13,11 @@ const KEY_LENGTH = 'An Idempotency-Key has 1 to 200 characters';
 export const idParams = z.object({ id: uuid() });
 export const keyHeaders = z.looseObject({ 'idempotency-key': z.string().min(1, KEY_LENGTH).max(200, KEY_LENGTH).optional() });
 
+/** `?q=` means the same as no `q`. */
+export function unlessBlank<T>(schema: z.ZodType<T>): z.ZodType<T | undefined> {
+  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
+}
+
 export function writeKeyOf({ headers, method, url, bodyText }: FastifyRequest): WriteKey | undefined {
   const key = headers['idempotency-key'];
   return typeof key === 'string' ? { key, fingerprint: digest(`${method} ${url} ${bodyText}`) } : undefined;

@@ -3,15 +3,11 @@ import { instant, oneOf, text, uuid } from '@quotation/domain/schemas/fields';
 import { z } from 'zod';
 import type { NewestQuery } from '../services/newest';
 import type { ChangeQuery } from '../services/reading';
+import { unlessBlank } from './api';
 
 const USUAL_PAGE = 200;
 const LARGEST_PAGE = 1000;
 const PAGE_SIZE = 'limit must be a whole number from 1 to 1,000';
-
-/** `?q=` means the same as no `q`. */
-export function unlessBlank<T>(schema: z.ZodType<T>): z.ZodType<T | undefined> {
-  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
-}
 
 const changeFields = {
   updatedSince: unlessBlank(instant('updatedSince')).describe('The `nextSince` of the last page'),

@@ -12,8 +12,7 @@ import type { Backend } from '../services/backend';
 import { readPhoto, storePhoto } from '../services/photos';
 import { Refusal } from '../services/refusals';
 import { staffOf } from '../services/sessions';
-import type { Api } from './api';
-import { unlessBlank } from './listQueries';
+import { unlessBlank, type Api } from './api';
 import { shapeOf } from './replies';
 
 const tags = ['media'];

@@ -40,11 +40,12 @@ export async function analyticsFor(backend: Backend, staff: Staff, days: number,
     until: startOf(addDays(today, 1), staff.timeZone),
     uid: seesAll ? whose : staff.uid,
   };
+  const db = backend.readers.analytics;
   const [sent, revenue, products, customers] = await Promise.all([
-    sentFigures(backend.reader, scope),
-    revenueByQuarterHour(backend.reader, scope),
-    bestProducts(backend.reader, scope),
-    bestCustomers(backend.reader, scope),
+    sentFigures(db, scope),
+    revenueByQuarterHour(db, scope),
+    bestProducts(db, scope),
+    bestCustomers(db, scope),
   ]);
 
   return {

@@ -1,7 +1,8 @@
 import type { ChangePage, DeletionRequest } from '@quotation/domain/api';
 import { may } from '@quotation/domain/permissions';
 import { findAccount } from '../db/accounts';
-import { changedDeletions, dropInvitations, eraseAccounts, findDeletion, insertDeletion } from '../db/erasure';
+import { changedDeletions, eraseAccounts, findDeletion, insertDeletion } from '../db/erasure';
+import { dropInvitations } from '../db/links';
 import { membersWithEmail } from '../db/records';
 import type { AccountRow, Db, DeletionRow } from '../db/tables';
 import { accountProvedBy, lockProvedAccount, wrongPassword } from './accounts';

@@ -1,7 +1,8 @@
 import type { Session } from '@quotation/domain/api';
 import { conflict } from '@quotation/domain/errors';
 import type { InvitedMember, Member } from '@quotation/domain/records/member';
-import { changeAccount, dropLinks, findAccount, insertAccount } from '../db/accounts';
+import { changeAccount, findAccount, insertAccount } from '../db/accounts';
+import { dropLinks } from '../db/links';
 import { findRecord, membersWithEmail } from '../db/records';
 import { accountProvedBy, emailTaken, lockProvedAccount, newAccount, wrongPassword } from './accounts';
 import type { Backend } from './backend';

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@quotation/domain/calendar';
 import { RuleError } from '@quotation/domain/errors';
-import { findLink, insertLink } from '../db/accounts';
+import { findLink, insertLink } from '../db/links';
 import type { Db, LinkRow } from '../db/tables';
 import type { Backend } from './backend';
 import { digest, randomToken } from './secrets';

@@ -2,7 +2,8 @@ import { conflict } from '@quotation/domain/errors';
 import type { Member } from '@quotation/domain/records/member';
 import { stamped } from '@quotation/domain/records/record';
 import { randomUUID } from 'node:crypto';
-import { changeAccount, dropLinks, findAccount } from '../db/accounts';
+import { changeAccount, findAccount } from '../db/accounts';
+import { dropLinks } from '../db/links';
 import type { Saved, ShopWrite } from './shopWrite';
 
 export function addMember(

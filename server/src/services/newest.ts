@@ -55,7 +55,7 @@ export async function readNewest(
   const narrowed = customerId ? undefined : await backend.narrowSearch?.(staff.shopId, words);
   const filter = { shopId: staff.shopId, today: todayIn(backend, staff), words, customerId, narrowed };
   const readsEveryText = words.length > 0 && !customerId && !narrowed;
-  const db = readsEveryText ? backend.reader : backend.db;
+  const db = readsEveryText ? backend.readers.search : backend.db;
   const found = await newestOutlines(db, resource, { ...filter, statuses, before }, limit + 1);
   const page = fittingOnPage(found, limit);
   const last = found.length > page.length ? page.at(-1) : undefined;

@@ -1,5 +1,7 @@
 import type { Session } from '@quotation/domain/api';
-import { changeAccount, dropLinks, dropSessions, findAccount, lockAccount } from '../db/accounts';
+import { changeAccount, findAccount, lockAccount } from '../db/accounts';
+import { dropLinks } from '../db/links';
+import { dropSessions } from '../db/sessions';
 import type { Db } from '../db/tables';
 import type { Backend } from './backend';
 import { issueLink, linkUrl, liveLink, spentLink, type LinkUse } from './links';

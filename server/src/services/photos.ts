@@ -1,6 +1,7 @@
 import { invalid } from '@quotation/domain/errors';
 import { LIMITS } from '@quotation/domain/limits';
 import sharp from 'sharp';
+import { THUMB_ENDING } from '../db/photoStore';
 import type { Backend } from './backend';
 import { present } from './refusals';
 
@@ -14,7 +15,7 @@ const THUMB_QUALITY = 78;
 sharp.cache(false);
 
 function fileName(path: string, size: PhotoSize): string {
-  return size === 'thumb' ? path.replace(/\.jpg$/, '.thumb.jpg') : path;
+  return size === 'thumb' ? path.replace(/\.jpg$/, THUMB_ENDING) : path;
 }
 
 function unreadable(): never {

@@ -1,7 +1,7 @@
-import { divideToMoney, plain, toMinorUnits, ZERO } from '@quotation/domain/decimal';
-import { conflict, invalid } from '@quotation/domain/errors';
+import { divideToMoney, toMinorUnits, ZERO } from '@quotation/domain/decimal';
+import { conflict } from '@quotation/domain/errors';
 import { documentNumber } from '@quotation/domain/numbering';
-import type { Customer } from '@quotation/domain/records/customer';
+import { unknownCustomer, type Customer } from '@quotation/domain/records/customer';
 import { contentOf, newQuotation, sameContent, type Quotation } from '@quotation/domain/records/quotation';
 import { changesContent, patchedQuotation } from '@quotation/domain/records/quotationPatch';
 import { reachedAt } from '@quotation/domain/records/quotationStatus';
@@ -37,7 +37,7 @@ function salesOf({ id, shopId, lines, subtotal, taxable }: Quotation): SaleRow[]
   const names = new Map(lines.flatMap(({ productId, nameSnapshot }) => (productId ? [[productId, nameSnapshot] as const] : [])));
   return [...names].map(([productId, name]) => {
     const listed = lines.reduce((sum, line) => (line.productId === productId ? sum.plus(line.lineTotal) : sum), ZERO);
-    const value = subtotal ? toMinorUnits(plain(divideToMoney(listed.times(taxable), subtotal))) : 0;
+    const value = subtotal ? toMinorUnits(divideToMoney(listed.times(taxable), subtotal)) : 0;
     return { id: `${id} ${productId}`, shop_id: shopId, quotation_id: id, product_id: productId, name, value };
   });
 }
@@ -45,7 +45,7 @@ function salesOf({ id, shopId, lines, subtotal, taxable }: Quotation): SaleRow[]
 async function customerInShop(write: ShopWrite, id: string | null): Promise<Customer | undefined> {
   if (!id) return undefined;
   const customer = await write.find('customers', id);
-  if (!customer) throw invalid('customerId', 'That customer is not in this shop');
+  if (!customer) throw unknownCustomer();
   return customer;
 }
 

@@ -1,6 +1,6 @@
 import type { ChangePage, Records, Resource } from '@quotation/domain/api';
 import type { CalendarDate } from '@quotation/domain/calendar';
-import { withExpiry } from '@quotation/domain/records/quotationStatus';
+import { statusOn, withExpiry } from '@quotation/domain/records/quotationStatus';
 import { dayOf } from '@quotation/domain/shopTime';
 import { changedOutlines, documentsOf, type DocumentResource, type Outline } from '../db/documents';
 import { changedRows, findRecord } from '../db/records';
@@ -50,7 +50,7 @@ export async function readDocuments(
   const byId = new Map((await documentsOf(backend.db, resource, outlines)).map((row) => [row.id, row]));
   return outlines.map(({ id }) => {
     const { status, valid_until, doc } = present(byId.get(id));
-    const expired = status === 'sent' && valid_until !== null && valid_until < today;
+    const expired = status === 'sent' && statusOn({ status, validUntil: valid_until ?? today }, today) === 'expired';
     return expired ? JSON.stringify(withExpiry(JSON.parse(doc), today, staff.timeZone)) : doc;
   });
 }

@@ -1,7 +1,7 @@
 import type { Session } from '@quotation/domain/api';
 import { DAY_MS } from '@quotation/domain/calendar';
 import type { Role } from '@quotation/domain/permissions';
-import { dropSessions, findSessionHolder, insertSession, touchSession } from '../db/accounts';
+import { dropSessions, findSessionHolder, insertSession, touchSession } from '../db/sessions';
 import type { AccountRow, Db } from '../db/tables';
 import type { Backend } from './backend';
 import { noShop, notSignedIn } from './refusals';

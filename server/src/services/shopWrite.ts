@@ -2,7 +2,7 @@ import type { Records, Resource, ShopChange } from '@quotation/domain/api';
 import type { Instant } from '@quotation/domain/calendar';
 import type { Writer } from '@quotation/domain/records/record';
 import type { Shop } from '@quotation/domain/records/shop';
-import { dropSessions } from '../db/accounts';
+import { dropSessions } from '../db/sessions';
 import type { DocumentResource } from '../db/documents';
 import { findRecord, insertRow, updateRow, type OwnColumns } from '../db/records';
 import { lockShop, saveShop } from '../db/shops';

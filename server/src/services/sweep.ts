@@ -1,5 +1,6 @@
 import { DAY_MS } from '@quotation/domain/calendar';
-import { dropExpiredLinks, dropSessionsUnusedSince } from '../db/accounts';
+import { dropExpiredLinks } from '../db/links';
+import { dropSessionsUnusedSince } from '../db/sessions';
 import { eraseShopRows, markDeletion, membersOfErasedAccounts, unscrubbedDeletions } from '../db/erasure';
 import { dropRepliesBefore } from '../db/writeKeys';
 import type { Backend } from './backend';
