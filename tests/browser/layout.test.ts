@@ -1,5 +1,6 @@
 import type { Locator } from 'playwright-core';
 import { expect, test } from 'vitest';
+import { editQuotation } from '../support/editorSteps';
 import { openQuotation } from '../support/quotationSamples';
 import { signUpOwner } from '../support/server';
 import { boxesOfTile, postQuotation } from '../support/shopSamples';
@@ -36,4 +37,20 @@ test('long names and large amounts stay whole at 320 wide, and Home shares its r
   await page.getByRole('tab', { name: 'Quotations', selected: true }).waitFor();
   await openTab(page, 'Home');
   expect((await button(page, 'Scan').boundingBox())!.width).toBeGreaterThan(300);
+});
+
+test('a large amount in the editor stays whole at 320 wide, and leaves the line and the room their names', async () => {
+  const owner = await signUpOwner(showroom.server.url);
+  const line = boxesOfTile(5000, { unitPrice: 9_999_999, nameSnapshot: 'Statuario Gloss', room: 'Master bedroom' });
+  const page = await showroom.openAs(owner, { viewport: { width: 320, height: 568 } });
+  // Made after signing in, so the link has to fetch it.
+  await editQuotation(page, await postQuotation(owner, { lines: [line] }));
+  for (const text of ['₹58,99,99,94,100.00', 'Statuario Gloss', 'Master bedroom']) {
+    const shown = page.getByText(text, { exact: true }).filter({ visible: true });
+    expect({ text, cut: await isCut(shown), oneLine: (await shown.boundingBox())!.height < 30 }).toEqual({
+      text,
+      cut: false,
+      oneLine: true,
+    });
+  }
 });

@@ -1,7 +1,7 @@
 import { matchesAll, queryWords } from '@quotation/domain/search';
 
 /** A few milliseconds of work on a phone. */
-const ROWS_A_STEP = 250;
+const ROWS_A_STEP = 500;
 
 interface Index<T> {
   sorted: readonly T[];

@@ -8,10 +8,10 @@ import type { EditorSheet } from '@/hooks/editor/editorView';
 import { linesIn, type Edit } from '@/hooks/editor/reducer';
 import { useEditor, useEditorState } from '@/hooks/editor/useEditor';
 import { useIsWide } from '@/hooks/useIsWide';
+import { guardedClose } from '@/hooks/useLeaveGuard';
 import { roomTitle } from '@/services/editor/wording';
 import type { TypedLine } from '@/services/editor/workingCopy';
 import { newId } from '@/services/newId';
-import { askToConfirm } from '@/services/prompts';
 import { ProductPicker, TagScanner } from './AddingSheets';
 import { CustomerFinder } from './CustomerFinder';
 import { EditorMenu } from './EditorMenu';
@@ -25,8 +25,6 @@ import { LiveTotal } from './TotalsBar';
 import { TotalsPanel } from './TotalsPanel';
 
 type Frame = Omit<ComponentProps<typeof Sheet>, 'onClose'>;
-
-const CLOSE_UNSAVED = { title: 'Close without adding this customer?', confirm: 'Close', cancel: 'Keep editing', danger: true };
 
 function doneBeside(figure: ReactElement, editor: EditorSession): ReactElement {
   return (
@@ -128,10 +126,7 @@ export function EditorSheets(): ReactElement | null {
   };
   const frame = frameOf();
   if (!frame) return null;
-  const close = (): void => {
-    if (!editor.state.sheetHasTyping) return editor.closeSheet();
-    void askToConfirm({ ...CLOSE_UNSAVED, onConfirm: editor.closeSheet });
-  };
+  const close = (): void => guardedClose({ dirty: editor.state.sheetHasTyping }, editor.closeSheet)();
   return (
     <Sheet {...frame} onClose={close}>
       <Fragment key={sheet.kind}>{frame.children}</Fragment>

@@ -1,9 +1,10 @@
 import { showSpecs } from '@quotation/domain/lineText';
 import { showMoney, showRate } from '@quotation/domain/money';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Photo } from '@/components/ui/Photo';
-import { HStack, VStack } from '@/components/ui/Stacks';
+import { HStack, Spread, VStack } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space, tones } from '@/constants/theme';
 import { faultsOf } from '@/hooks/editor/editorView';
@@ -46,12 +47,12 @@ export function LineSummary({ id, fieldsOut }: { id: string; fieldsOut: boolean 
     <HStack gap={space.md} align="flex-start">
       <Photo path={line.photoPath} size={54} placeholder={line.productId ? 'image-outline' : 'construct-outline'} />
       <VStack grow gap={0}>
-        <HStack align="flex-start">
-          <Txt grow numberOfLines={fieldsOut ? 1 : 2}>
+        <Spread style={styles.head}>
+          <Txt numberOfLines={fieldsOut ? 1 : 2} style={styles.name}>
             {lineName(line)}
           </Txt>
           {priced && <Txt variant="amount">{showMoney(priced.lineTotal, shop.currency)}</Txt>}
-        </HStack>
+        </Spread>
         {priced && (
           <>
             <Txt variant="meta" color={palette.accent}>
@@ -80,3 +81,9 @@ export function LineSummary({ id, fieldsOut }: { id: string; fieldsOut: boolean 
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({
+  head: { alignItems: 'flex-start', columnGap: space.sm },
+  // An amount that would leave the name less than this goes under it.
+  name: { flexGrow: 1, flexBasis: 104 },
+});

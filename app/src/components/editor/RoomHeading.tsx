@@ -1,9 +1,10 @@
 import { showMoney } from '@quotation/domain/money';
 import { roomSubtotal } from '@quotation/domain/rooms';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { HStack } from '@/components/ui/Stacks';
+import { HStack, Spread } from '@/components/ui/Stacks';
 import { Txt } from '@/components/ui/Txt';
 import { palette, space } from '@/constants/theme';
 import { linesIn } from '@/hooks/editor/reducer';
@@ -37,10 +38,12 @@ export function RoomHeading({ room, onAdd }: { room: string | null; onAdd: () =>
     <HStack gap={0}>
       <HStack grow gap={6}>
         <Icon name={current ? 'home' : 'home-outline'} size={16} color={current ? palette.accent : palette.inkMuted} />
-        <Txt grow variant="amount" role="heading" aria-level={3} numberOfLines={1}>
-          {title}
-        </Txt>
-        <Subtotal room={room} />
+        <Spread style={styles.words}>
+          <Txt variant="amount" role="heading" aria-level={3} numberOfLines={1} style={styles.title}>
+            {title}
+          </Txt>
+          <Subtotal room={room} />
+        </Spread>
       </HStack>
       <IconButton icon="add" label={`Add to ${title}`} onPress={add} />
       <IconButton
@@ -51,3 +54,5 @@ export function RoomHeading({ room, onAdd }: { room: string | null; onAdd: () =>
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({ words: { flex: 1, columnGap: 6 }, title: { flexGrow: 1, flexBasis: 80 } });

@@ -22,13 +22,12 @@ export function LiveTotal({ small }: { small?: boolean }): ReactElement {
   const total = reading.footer ? showMoney(reading.footer.total, currency) : `${currencySymbol(currency)} —`;
   const gapInk = reading.footer ? tones.amber.text : palette.danger;
   return (
-    <VStack grow gap={0}>
+    <VStack gap={0} style={styles.total}>
       <Txt variant="meta" numberOfLines={1} color={gap ? gapInk : undefined}>
         {gap ?? showLoad(reading)}
       </Txt>
       <Txt
         variant={small || total.length > LONG_TOTAL ? 'title' : 'display'}
-        numberOfLines={1}
         color={reading.footer ? palette.accent : palette.inkMuted}
       >
         {total}
@@ -42,10 +41,16 @@ export function TotalsBar(): ReactElement {
   return (
     <Tappable onPress={() => editor.openSheet({ kind: 'totals' })} style={styles.bar}>
       <LiveTotal />
-      <Txt color={palette.accent}>Discount & totals</Txt>
+      <Txt color={palette.accent} numberOfLines={1} style={styles.givesWay}>
+        Discount & totals
+      </Txt>
       <Icon name="chevron-up" size={18} color={palette.accent} />
     </Tappable>
   );
 }
 
-const styles = StyleSheet.create({ bar: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: space.xs } });
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  givesWay: { flexShrink: 1e6 },
+  bar: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -20,6 +20,9 @@ export function useEditorSession({ navigation, route }: ScreenProps<'Editor'>): 
     let current = true;
     const open = async (): Promise<void> => {
       const copies = workingCopiesOf(store.notes);
+      await copies.load();
+      // A link can name a draft that has not reached this device yet.
+      if (!copies.get(id) && !store.row('quotations', id)) await store.lookUp('quotations', id);
       const copy = await copyToEdit(store, id);
       const shop = store.rows('shops')[0];
       if (!current || !shop) return;

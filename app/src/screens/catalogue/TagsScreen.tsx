@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { CatalogueRow } from '@/components/catalogue/CatalogueRow';
 import { NoProducts, ProductFilters, useBrowsing } from '@/components/catalogue/ProductFilters';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Checkbox, Segmented, Tick } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
@@ -22,6 +22,7 @@ export function TagsScreen({ navigation, route }: ScreenProps<'Tags'>): ReactEle
     [browsing.products, firstId],
   );
   const ids = found.map(({ id }) => id);
+  const canPrint = count > 0 && !problem;
   const selectAll = (
     <Checkbox title={`Select all ${ids.length}`} checked={ids.every((id) => chosen.has(id))} onChange={(on) => choose(ids, on)} />
   );
@@ -29,6 +30,8 @@ export function TagsScreen({ navigation, route }: ScreenProps<'Tags'>): ReactEle
     <Page
       title="QR tags"
       subtitle="Print at actual size (100%)"
+      // The Tab key reaches the main button only after the last product.
+      action={<IconButton icon="print-outline" label="Print" tone="grey" disabled={!canPrint} onPress={print} />}
       scroll={false}
       toolbar={<ProductFilters browsing={browsing} />}
       footer={
@@ -38,7 +41,7 @@ export function TagsScreen({ navigation, route }: ScreenProps<'Tags'>): ReactEle
           <Button
             icon="print-outline"
             title={count === 0 ? 'Select products to print' : `Print ${counted(count, 'tag')}`}
-            disabled={count === 0 || !!problem}
+            disabled={!canPrint}
             busy={busy}
             onPress={print}
           />
