@@ -57,7 +57,7 @@ test('a backup made during writes restores whole into an empty folder, under a n
 const FORMATS = join(import.meta.dirname, 'formats');
 
 test.each(readdirSync(FORMATS))('stored format %s opens, takes writes and restores', async (format) => {
-  const { now, email, password, shop } = JSON.parse(readFileSync(join(FORMATS, format, 'expected.json'), 'utf8'));
+  const { now, email, password, shop, keyed } = JSON.parse(readFileSync(join(FORMATS, format, 'expected.json'), 'utf8'));
   const [inPlace, restored] = [command.scratch(), command.scratch()];
   cpSync(join(FORMATS, format), inPlace, { recursive: true });
   expect((await command.run(['restore', join(FORMATS, format)], { DATA_DIR: restored })).code).toBe(0);
@@ -65,6 +65,11 @@ test.each(readdirSync(FORMATS))('stored format %s opens, takes writes and restor
     const { url } = await serve({ dataDir, now: () => now });
     const owner = apiClient(url, (await apiClient(url).post('/auth/login', { email, password })).token);
     expect(await readWholeShop(owner)).toMatchObject(shop);
+    if (keyed) {
+      expect((await owner.call('POST', '/quotations', keyed.body, { 'idempotency-key': keyed.key })).body).toMatchObject(
+        keyed.reply,
+      );
+    }
     for (const resource of ['quotations', 'purchase-orders']) {
       for (const { id, number } of shop[resource]) {
         expect((await owner.get(`/${resource}?order=newest&q=${number}`)).items).toMatchObject([{ id }]);

@@ -15,7 +15,11 @@ export class ReaderDriver extends DummyDriver {
   }
 
   async #start(): Promise<Worker> {
-    const thread = new Worker(new URL('readerThread.js', import.meta.url), { workerData: this.#file, execArgv: [] });
+    const thread = new Worker(new URL('readerThread.js', import.meta.url), {
+      workerData: this.#file,
+      execArgv: [],
+      resourceLimits: { maxYoungGenerationSizeMb: 2 },
+    });
     thread.on('error', () => (this.#thread = undefined));
     await once(thread, 'message');
     return thread;

@@ -70,7 +70,12 @@ export function recordRoutes(api: Api, backend: Backend): void {
     });
   }
 
-  function update<R extends Resource, P>(resource: R, body: z.ZodType<P>, change: Changer<R, P>, access?: Permission): void {
+  function update<R extends Resource, P extends object>(
+    resource: R,
+    body: z.ZodType<P>,
+    change: Changer<R, P>,
+    access?: Permission,
+  ): void {
     const schema = { tags: [resource], summary: 'Change the fields that are given', params: idParams, headers: keyHeaders, body };
     api.patch(`/${resource}/:id`, { schema, config: { access, replies: { 200: shapeOf(resource) } } }, async (request, reply) => {
       const call = { resource, staff: staffOf(request.caller), writeKey: writeKeyOf(request) };

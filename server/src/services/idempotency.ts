@@ -1,6 +1,7 @@
 import type { Records, Resource } from '@quotation/domain/api';
 import { RuleError } from '@quotation/domain/errors';
 import { findWriteKey, insertWriteKey } from '../db/writeKeys';
+import { replyFromKept, replyToKeep } from './keptReplies';
 import { present } from './refusals';
 import { saved, type Saved, type ShopWrite } from './shopWrite';
 
@@ -18,6 +19,7 @@ export async function onlyOnce<R extends Resource>(
   write: ShopWrite,
   resource: R,
   writeKey: WriteKey | undefined,
+  request: object,
   work: () => Promise<Saved<Records[R]>>,
 ): Promise<Saved<Records[R]>> {
   if (!writeKey) return work();
@@ -27,7 +29,7 @@ export async function onlyOnce<R extends Resource>(
     if (known.fingerprint !== writeKey.fingerprint) {
       throw new RuleError('invalid', { code: 'key_reused', message: 'This Idempotency-Key was used for a different request' });
     }
-    if (known.reply) return { record: JSON.parse(known.reply), json: known.reply };
+    if (known.reply) return replyFromKept(known.reply, request);
     return saved({ ...present(await write.find(resource, known.record_id)), updatedAt: new Date(known.stamp).toISOString() });
   }
   const result = await work();
@@ -38,7 +40,7 @@ export async function onlyOnce<R extends Resource>(
     record_id: result.record.id,
     stamp: Date.parse(result.record.updatedAt),
     // A member's address must go when they ask, so no copy of it is kept here.
-    reply: resource === 'members' ? null : result.json,
+    reply: resource === 'members' ? null : replyToKeep(result),
   });
   return result;
 }

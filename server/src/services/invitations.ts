@@ -38,7 +38,7 @@ export async function invite(
 ): Promise<Member & Partial<InvitedMember>> {
   await spend(backend.throttles.invitesByShop, staff.shopId, 'invitations');
   const { member, inviteToken, shopName, isNew } = await writeInShop(backend, staff, async (write) => {
-    const { record: member } = await onlyOnce(write, 'members', writeKey, async () => {
+    const { record: member } = await onlyOnce(write, 'members', writeKey, input, async () => {
       const stored = await write.find('members', input.id);
       return stored ? saved(stored) : addInvitedMember(write, input);
     });

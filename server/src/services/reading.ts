@@ -12,7 +12,7 @@ import { saved, type Saved } from './shopWrite';
 // Pages hold each record's stored JSON, which goes out without being parsed.
 
 /** A page of documents ends early at this size, so that large ones cannot exhaust the server's memory or a phone's. */
-const PAGE_BYTES = 4 * 1024 * 1024;
+const PAGE_BYTES = 2 * 1024 * 1024;
 
 export interface ChangeQuery {
   updatedSince?: string;

@@ -22,14 +22,14 @@ export function addRecord<R extends Resource, I extends { id: string }>(
   make: Maker<R, I>,
 ): Promise<Saved<Records[R]>> {
   return writeInShop(backend, staff, (write) =>
-    onlyOnce(write, resource, writeKey, async () => {
+    onlyOnce(write, resource, writeKey, input, async () => {
       const stored = await write.find(resource, input.id);
       return stored ? saved(stored) : make(write, input);
     }),
   );
 }
 
-export function changeRecord<R extends Resource, P>(
+export function changeRecord<R extends Resource, P extends object>(
   backend: Backend,
   { resource, staff, writeKey }: WriteCall<R>,
   id: string,
@@ -37,6 +37,6 @@ export function changeRecord<R extends Resource, P>(
   change: Changer<R, P>,
 ): Promise<Saved<Records[R]>> {
   return writeInShop(backend, staff, (write) =>
-    onlyOnce(write, resource, writeKey, async () => change(write, present(await write.find(resource, id)), patch)),
+    onlyOnce(write, resource, writeKey, patch, async () => change(write, present(await write.find(resource, id)), patch)),
   );
 }

@@ -17,6 +17,8 @@ type Owned = Exclude<Resource, 'shops'>;
 export interface Saved<T> {
   record: T;
   json: string;
+  /** It is a quotation whose lines follow from the request's alone. */
+  linesFromRequest?: boolean;
 }
 
 export function saved<T>(record: T): Saved<T> {
