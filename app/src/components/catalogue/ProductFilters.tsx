@@ -1,34 +1,17 @@
-import { CATEGORIES, type Category, type Product } from '@quotation/domain/records/product';
-import { useState, type ReactElement } from 'react';
+import { CATEGORIES } from '@quotation/domain/records/product';
+import type { ReactElement } from 'react';
 import { Chips, type Choice } from '@/components/ui/Choices';
 import { EmptyState, Loading } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/TextField';
-import { useProductSearch } from '@/hooks/useProductSearch';
+import type { Browsing, Shelf } from '@/hooks/useBrowsing';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { CATEGORY_NAMES } from './categories';
-
-type Shelf = Category | 'archived' | null;
 
 const ON_SALE: Choice<Shelf>[] = [
   { value: null, title: 'All' },
   ...CATEGORIES.map((value) => ({ value, title: CATEGORY_NAMES[value].many })),
 ];
 const WITH_ARCHIVED: Choice<Shelf>[] = [...ON_SALE, { value: 'archived', title: 'Archived' }];
-
-export interface Browsing {
-  query: string;
-  shelf: Shelf;
-  products: readonly Product[];
-  setQuery: (query: string) => void;
-  setShelf: (shelf: Shelf) => void;
-}
-
-export function useBrowsing(): Browsing {
-  const [query, setQuery] = useState('');
-  const [shelf, setShelf] = useState<Shelf>(null);
-  const products = useProductSearch(query, shelf === 'archived' ? { archived: true } : { category: shelf });
-  return { query, shelf, products, setQuery, setShelf };
-}
 
 export function ProductFilters({ browsing, withArchived }: { browsing: Browsing; withArchived?: boolean }): ReactElement {
   const { query, shelf, setQuery, setShelf } = browsing;

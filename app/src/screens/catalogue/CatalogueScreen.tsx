@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CatalogueRow } from '@/components/catalogue/CatalogueRow';
-import { NoProducts, ProductFilters, useBrowsing } from '@/components/catalogue/ProductFilters';
+import { NoProducts, ProductFilters } from '@/components/catalogue/ProductFilters';
 import { IconButton } from '@/components/ui/Button';
 import { Fab } from '@/components/ui/Fab';
 import { TabPage } from '@/components/ui/Page';
 import { PageList } from '@/components/ui/PageList';
+import { useBrowsing } from '@/hooks/useBrowsing';
 
 export function CatalogueScreen(): ReactElement {
   const navigation = useNavigation();

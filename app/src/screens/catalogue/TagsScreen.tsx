@@ -1,12 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { CatalogueRow } from '@/components/catalogue/CatalogueRow';
-import { NoProducts, ProductFilters, useBrowsing } from '@/components/catalogue/ProductFilters';
+import { NoProducts, ProductFilters } from '@/components/catalogue/ProductFilters';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Checkbox, Segmented, Tick } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { PageList } from '@/components/ui/PageList';
 import type { ScreenProps } from '@/constants/routes';
+import { useBrowsing } from '@/hooks/useBrowsing';
 import { useTagPrinting } from '@/hooks/useTagPrinting';
 import { TAG_LAYOUTS, type TagLayout } from '@/services/documents/tags/layouts';
 import { counted } from '@/services/counted';
