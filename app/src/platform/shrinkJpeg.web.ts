@@ -10,7 +10,8 @@ export const shrinkJpeg: ShrinkJpeg = async ({ file }, edge, quality) => {
     height: Math.ceil(bitmap.height * scale),
   });
   const context = canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;
-  context.imageSmoothingQuality = 'medium';
+  // The quick filter skips no pixel down to half the size.
+  context.imageSmoothingQuality = scale < 0.5 ? 'medium' : 'low';
   context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   bitmap.close();
   // toBlob would wait for the page to be idle.
