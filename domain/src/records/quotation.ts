@@ -92,7 +92,7 @@ export function pricedContent(quotationId: string, content: QuotationContent): Q
     worked.map(({ figures }) => figures),
     content,
   );
-  return { ...contentOf(content), lines, discountAmount: content.discountAmount || null, ...footer };
+  return Object.assign(contentOf(content), { lines, discountAmount: content.discountAmount || null }, footer);
 }
 
 /** Setting one kind of discount clears the other, unless the changes name both. */
@@ -110,20 +110,23 @@ export function sameContent(a: QuotationContent<QuoteLine>, b: QuotationContent<
 }
 
 export function newQuotation(input: QuotationInput, { shop, uid, now }: Writer): Quotation {
-  const stamps = stamped(input, now);
+  const { id, createdAt, updatedAt } = stamped(input, now);
+  // Node 20 is slow to add fields after a spread, and this is the server's busiest path.
   return {
-    ...stamps,
+    id,
+    createdAt,
+    updatedAt,
     shopId: shop.id,
     number: null,
     status: 'draft',
-    statusLog: [{ status: 'draft', at: stamps.createdAt, by: uid }],
+    statusLog: [{ status: 'draft', at: createdAt, by: uid }],
     createdBy: uid,
     duplicatedFromId: input.duplicatedFromId ?? null,
     printedAsId: input.printedAsId ?? null,
     purchaseOrderId: null,
     customerSnapshot: null,
     shopSnapshot: null,
-    ...pricedContent(input.id, changedContent(blankContent(shop, now), input)),
+    ...pricedContent(id, changedContent(blankContent(shop, now), input)),
   };
 }
 

@@ -73,7 +73,7 @@ export async function updateRow(
   id: string,
   columns: Partial<RecordRow>,
 ): Promise<void> {
-  await setColumns[resource](db, { ...columns, shopId, id });
+  await setColumns[resource](db, { shopId, id, ...columns });
 }
 
 export function changedRows(

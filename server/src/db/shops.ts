@@ -3,6 +3,7 @@ import { prepared } from './prepared';
 import type { Db, ShopRow } from './tables';
 
 type ShopState = Pick<ShopRow, 'clock' | 'tallies' | 'doc'>;
+type SavedShop = ShopState & Pick<ShopRow, 'id' | 'time_zone' | 'updated_at'>;
 
 const touchClock = prepared((db, { id }: { id: string }) =>
   db
@@ -12,14 +13,21 @@ const touchClock = prepared((db, { id }: { id: string }) =>
     .returning(['clock', 'tallies', 'doc']),
 );
 
+const setState = prepared((db, { id, ...columns }: SavedShop) => db.updateTable('shops').set(columns).where('id', '=', id));
+
+/** Writes that share a commit find the shop as the one before left it, without asking the database. */
+const lastSaved = new WeakMap<Db, SavedShop>();
+
 /** Other writers to this shop wait until the transaction ends, so its rows are committed in the order of their stamps. */
 export async function lockShop(transaction: Db, id: string): Promise<ShopState | undefined> {
-  return (await touchClock(transaction, { id }))[0];
+  const held = lastSaved.get(transaction);
+  return held?.id === id ? held : (await touchClock(transaction, { id }))[0];
 }
 
-export const saveShop = prepared((db, { id, ...columns }: ShopState & Pick<ShopRow, 'id' | 'time_zone' | 'updated_at'>) =>
-  db.updateTable('shops').set(columns).where('id', '=', id),
-);
+export async function saveShop(transaction: Db, shop: SavedShop): Promise<void> {
+  await setState(transaction, shop);
+  lastSaved.set(transaction, shop);
+}
 
 export function shopProgress(db: Db, shopId: string): Promise<Pick<ShopRow, 'clock' | 'tallies'> | undefined> {
   return db.selectFrom('shops').select(['clock', 'tallies']).where('id', '=', shopId).executeTakeFirst();

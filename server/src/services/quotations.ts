@@ -57,7 +57,7 @@ async function storeDraft(write: ShopWrite, draft: Quotation): Promise<Saved<Quo
 }
 
 export async function addQuotation(write: ShopWrite, input: QuotationInput): Promise<Saved<Quotation>> {
-  return { ...(await storeDraft(write, newQuotation(input, write))), linesFromRequest: !!input.lines };
+  return { linesFromRequest: !!input.lines, ...(await storeDraft(write, newQuotation(input, write))) };
 }
 
 function keepAsNewDraft(write: ShopWrite, overtaken: Quotation): Promise<Saved<Quotation>> {
@@ -76,5 +76,5 @@ export async function editQuotation(write: ShopWrite, stored: Quotation, patch: 
   if (outdated && !sameContent(stored, quotation)) await keepAsNewDraft(write, stored);
   if (patch.status === 'accepted') await insertSales(write.tx, salesOf(quotation));
   write.countStatus('quotations', stored.status, quotation.status);
-  return { ...(await write.update('quotations', quotation, columnsOf(quotation, customer))), linesFromRequest: !!patch.lines };
+  return { linesFromRequest: !!patch.lines, ...(await write.update('quotations', quotation, columnsOf(quotation, customer))) };
 }

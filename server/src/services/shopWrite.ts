@@ -63,14 +63,21 @@ export class ShopWrite implements Writer {
 
   async insert<R extends Owned>(resource: R, record: Records[R], columns: OwnColumns<R>): Promise<Saved<Records[R]>> {
     const result = saved(this.#restamped(resource, record));
-    const row = { id: record.id, shop_id: this.shop.id, created_at: Date.parse(record.createdAt), updated_at: this.#clock };
-    if (!(await insertRow(this.tx, resource, { ...row, ...columns, doc: result.json }))) throw idTaken();
+    const row = {
+      id: record.id,
+      shop_id: this.shop.id,
+      created_at: Date.parse(record.createdAt),
+      updated_at: this.#clock,
+      doc: result.json,
+      ...columns,
+    };
+    if (!(await insertRow(this.tx, resource, row))) throw idTaken();
     return result;
   }
 
   async update<R extends Owned>(resource: R, record: Records[R], columns: Partial<OwnColumns<R>>): Promise<Saved<Records[R]>> {
     const result = saved(this.#restamped(resource, record));
-    await updateRow(this.tx, resource, this.shop.id, record.id, { ...columns, updated_at: this.#clock, doc: result.json });
+    await updateRow(this.tx, resource, this.shop.id, record.id, { updated_at: this.#clock, doc: result.json, ...columns });
     return result;
   }
 
