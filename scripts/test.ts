@@ -16,7 +16,9 @@ async function findTools(): Promise<void> {
 
 async function testOnPostgres(): Promise<void> {
   const postgres = await startPostgres();
-  await run('npx vitest run --project server', { env: { TEST_DATABASE_URL: postgres.url } }).finally(() => postgres.stop());
+  await run('npx vitest run --project server --maxWorkers=100%', { env: { TEST_DATABASE_URL: postgres.url } }).finally(() =>
+    postgres.stop(),
+  );
 }
 
 /** Catches imports that only the web accepts. Hermes's compiler is not published for Arm. */
@@ -34,7 +36,7 @@ const STEPS: Record<string, () => Promise<void>> = {
   Types: () => run('npm run --silent types'),
   Build: () => run('npm run --silent build'),
   'Unit, server, sync and release tests': () =>
-    run('npx vitest run --project unit --project server --project sync --project release'),
+    run('npx vitest run --project unit --project server --project sync --project release --maxWorkers=100%'),
   'Server tests on PostgreSQL': testOnPostgres,
   'Phone tests, iOS and Android': () => run('npx jest --maxWorkers=100%', { cwd: 'app' }),
   'Browser tests': () => run('npx vitest run --project browser --maxWorkers=2'),
