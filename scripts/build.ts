@@ -8,13 +8,14 @@ import { run } from './run';
 const STAMP = 'dist/.built-from';
 const FOLDERS = ['domain/src', 'server/src', 'app/src', 'app/assets', 'app/public', 'app/serviceWorker', 'scripts'];
 const FILES = ['package-lock.json', 'app/app.config.ts', 'app/index.ts', 'app/metro.config.js'];
+const NOT_BUILT = /\.test\.|\.tsbuildinfo$/;
 
 function sourceHash(): string {
   const nested = FOLDERS.flatMap((folder) =>
     readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((file) => join(folder, file)),
   );
   const sources = [...FILES, ...nested].filter(
-    (file) => !file.includes('.test.') && statSync(file, { throwIfNoEntry: false })?.isFile(),
+    (file) => !NOT_BUILT.test(file) && statSync(file, { throwIfNoEntry: false })?.isFile(),
   );
   return sources
     .sort()
