@@ -7,7 +7,7 @@ import { PHONE_WITH_CAMERA, setUpFakeCamera } from '../support/fakeCamera';
 import { signUpOwner } from '../support/server';
 import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
-import { field, press, sheet, textOf } from '../support/steps';
+import { field, press, sheet, textOf, typeOnceFocused } from '../support/steps';
 
 const camera = setUpFakeCamera();
 const showroom = setUpShowroom({ chromiumArgs: camera.chromiumArgs });
@@ -50,14 +50,10 @@ test('a USB scanner adds lines from any field, opens a line already there, and r
   const page = await showroom.openAs(owner, DESKTOP);
   const scan = (payload: string) => page.keyboard.type(`${payload}\n`);
   await startQuotation(page);
-  const typeOnceFocused = async (name: string, text: string) => {
-    await field(page, name).and(page.locator(':focus')).waitFor();
-    await page.keyboard.type(text);
-  };
   await scan(tile);
-  await typeOnceFocused('Area (sq ft)', '100');
+  await typeOnceFocused(page, 'Area (sq ft)', '100');
   await scan(tap.toUpperCase());
-  await typeOnceFocused('Quantity', '2');
+  await typeOnceFocused(page, 'Quantity', '2');
   await scan(foreign);
   await page.getByText('Not a tag from this shop').waitFor();
   await scan(archived);
@@ -76,7 +72,6 @@ test('a product added from its own screen joins the quotation that was last open
     await press(page, 'Add to current quotation');
     await page.getByText('Unsaved, kept on this device').waitFor();
   }
-  await field(page, 'Area (sq ft)').waitFor();
-  await page.keyboard.type('100');
+  await typeOnceFocused(page, 'Area (sq ft)', '100');
   expect(await textOf(page.getByRole('button', { name: /Discount & totals/ }))).toMatch(/^2 lines · 7 boxes ₹1,475.00/);
 });

@@ -22,6 +22,12 @@ export async function fillIn(page: Page, typed: Record<string, string>): Promise
   for (const [label, text] of Object.entries(typed)) await field(page, label).fill(text);
 }
 
+/** Types with no click, once the app has put the focus in that field. */
+export async function typeOnceFocused(page: Page, label: string, text: string): Promise<void> {
+  await field(page, label).and(page.locator(':focus')).waitFor();
+  await page.keyboard.type(text);
+}
+
 export function answerDialog(page: Page, answer: string): Promise<void> {
   return press(sheet(page).last(), answer);
 }

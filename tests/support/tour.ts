@@ -5,7 +5,7 @@ import type { StandIn } from '../../server/src/standIn/startStandIn';
 import { signIn } from './browser';
 import { editorIsOpen, isWide, openLine, openTotals, pickProduct, startQuotation } from './editorSteps';
 import { apiClient, signUp } from './server';
-import { field, openTab, press, sheet } from './steps';
+import { field, openTab, press, sheet, typeOnceFocused } from './steps';
 
 type Stop = (name: string) => Promise<void>;
 
@@ -48,7 +48,7 @@ async function tourEditor(page: Page, { url }: StandIn, { flat }: DemoShop, stop
   await stop('editor-customer');
   await closeSheet();
   await pickProduct(page, 'Statuario');
-  await page.keyboard.type('330');
+  await typeOnceFocused(page, 'Area (sq ft)', '330');
   await stop('editor-picker');
 
   await page.goto(`${url}/app/quotations/${flat.id}`);

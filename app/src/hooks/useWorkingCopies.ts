@@ -13,3 +13,8 @@ export function useWorkingCopies(): readonly WorkingCopy[] {
   const copies = workingCopiesOf(useShopStore().notes);
   return useSyncExternalStore(useIsFocused() ? copies.subscribe : ignoreChanges, copies.unsaved);
 }
+
+export function useIsKept(copyId: string): boolean {
+  const copies = workingCopiesOf(useShopStore().notes);
+  return useSyncExternalStore(copies.subscribe, () => copies.isKept(copyId));
+}

@@ -11,6 +11,7 @@ import { useEditorScan } from '@/hooks/editor/useEditorScan';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useRow } from '@/hooks/useRow';
 import { useTypedScans } from '@/hooks/useTypedScans';
+import { useIsKept } from '@/hooks/useWorkingCopies';
 import { holdsWork } from '@/services/editor/workingCopy';
 import { ActionButtons } from './ActionButtons';
 import { EditorForm } from './EditorForm';
@@ -74,7 +75,8 @@ export function EditorPage(): ReactElement {
   const wide = useIsWide();
   const unsaved = useEditorState(({ copy }) => holdsWork(copy));
   const saved = useRow('quotations', editor.state.copy.id);
-  const state = unsaved ? 'Unsaved, kept on this device' : saved && 'Draft';
+  const kept = useIsKept(editor.state.copy.id);
+  const state = unsaved ? `Unsaved${kept ? ', kept on this device' : ''}` : saved && 'Draft';
   return (
     <Page
       title={saved ? `Edit ${saved.number ?? 'draft'}` : 'New quotation'}

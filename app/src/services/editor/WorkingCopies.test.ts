@@ -51,6 +51,25 @@ test('an untouched or emptied copy is neither listed nor stored, and a dropped o
   expect([copies.unsaved(), copies.currentId, disk.size]).toEqual([[], null, 0]);
 });
 
+test('a copy counts as kept only once the device has it, and not while a write is failing', async () => {
+  const { openTab, state } = device();
+  const [copies, copy] = [await openTab(), halfTyped()];
+  let shown: boolean | undefined;
+  copies.subscribe(() => (shown = copies.isKept(copy.id)));
+  copies.open(copy);
+  expect(shown).toBe(false);
+  await copies.flush();
+  expect(shown).toBe(true);
+
+  state.full = true;
+  copies.put(after([type('a', { amount: '12' })], copy));
+  await copies.flush();
+  expect(shown).toBe(false);
+  state.full = false;
+  await copies.flush();
+  expect(shown).toBe(true);
+});
+
 test('a burst of keystrokes is stored as its last state', async () => {
   const { openTab, state } = device();
   const [copies, copy] = [await openTab(), halfTyped()];

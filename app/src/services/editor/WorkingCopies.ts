@@ -65,6 +65,11 @@ export class WorkingCopies {
     return this.copies.get(id);
   }
 
+  /** Whether a restart would bring the copy back. */
+  isKept(id: string): boolean {
+    return this.problem === null && this.stored.has(COPY + id);
+  }
+
   put(copy: WorkingCopy): void {
     this.copies.set(copy.id, copy);
     void this.changed(COPY + copy.id);
@@ -125,8 +130,10 @@ export class WorkingCopies {
         this.unwritten.add(key);
         throw error;
       });
+      const isFirst = !this.stored.has(key);
       if (text === undefined) this.stored.delete(key);
       else this.stored.set(key, text);
+      if (isFirst) this.tell();
       this.tabs?.announce(TOPIC);
     }
     this.stopWarning?.();
