@@ -11,21 +11,23 @@ type News = { shopId: string; change: ShopChange } | { endedSession: string };
 
 /** A client sends nothing but its token. */
 const LARGEST_MESSAGE_BYTES = 4096;
+const ADMIT_RETRY_MS = 2000;
 
 function admitMembers(io: Sockets, backend: Backend): void {
   async function roomsFor(token: unknown): Promise<string[]> {
     const caller = await callerWith(backend, typeof token === 'string' ? token : '');
     return [`shop ${staffOf(caller).shopId}`, `session ${caller.sessionId}`];
   }
-  io.use((socket, next) => {
+  io.use(function admit(socket, next): void {
     roomsFor(socket.handshake.auth.token).then(
       async (rooms) => {
         await socket.join(rooms);
         next();
       },
       (error: unknown) => {
-        const data = error instanceof Refusal ? error.problem : { code: 'unavailable', message: 'Try again shortly' };
-        next(Object.assign(new Error(data.message), { data }));
+        if (error instanceof Refusal) next(Object.assign(new Error(error.problem.message), { data: error.problem }));
+        // A refused client never tries again, so it is kept waiting while the database is away.
+        else if (socket.conn.readyState === 'open') setTimeout(admit, ADMIT_RETRY_MS, socket, next).unref();
       },
     );
   });
