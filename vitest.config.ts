@@ -12,7 +12,8 @@ export default defineConfig({
     hookTimeout: MINUTE,
     projects: [
       { extends: true, test: { name: 'unit', include: ['{domain,app}/src/**/*.test.ts'], exclude: ['**/*.phone.test.ts'] } },
-      { extends: true, test: { name: 'server', include: ['server/src/**/*.test.ts'] } },
+      // Each file starts a server of its own, so they can share the loaded modules.
+      { extends: true, test: { name: 'server', include: ['server/src/**/*.test.ts'], isolate: false } },
       { extends: true, test: { name: 'sync', include: ['tests/sync/**/*.test.ts'], testTimeout: 5 * MINUTE } },
       {
         extends: true,

@@ -30,31 +30,39 @@ async function exportPhoneBundles(): Promise<void> {
   );
 }
 
-const STEPS: Record<string, () => Promise<void>> = {
-  'Chromium and poppler': findTools,
-  Lint: () => run('npm run --silent lint'),
-  Types: () => run('npm run --silent types'),
-  Build: () => run('npm run --silent build'),
-  'Unit, server, sync and release tests': () =>
-    run('npx vitest run --project unit --project server --project sync --project release --maxWorkers=100%'),
-  'Server tests on PostgreSQL': testOnPostgres,
-  'Phone tests, iOS and Android': () => run('npx jest --maxWorkers=100%', { cwd: 'app' }),
-  'Browser tests': () => run('npx vitest run --project browser --maxWorkers=2'),
-  'Android and iOS bundles': exportPhoneBundles,
-};
-
 const summary: string[] = [];
-for (const [name, step] of Object.entries(STEPS)) {
-  console.log(`\n== ${name}`);
-  const started = performance.now();
-  const outcome = await step().then(
-    () => 'ok',
-    (error: Error) => {
-      console.error(error.message);
-      process.exitCode = 1;
-      return 'FAILED';
-    },
-  );
-  summary.push(`${outcome.padEnd(7)}${name} (${Math.round((performance.now() - started) / 1000)} s)`);
+
+async function runInTurn(steps: Record<string, () => Promise<void>>): Promise<void> {
+  for (const [name, step] of Object.entries(steps)) {
+    console.log(`\n== ${name}`);
+    const started = performance.now();
+    const outcome = await step().then(
+      () => 'ok',
+      (error: Error) => {
+        console.error(error.message);
+        process.exitCode = 1;
+        return 'FAILED';
+      },
+    );
+    summary.push(`${outcome.padEnd(7)}${name} (${Math.round((performance.now() - started) / 1000)} s)`);
+  }
 }
+
+await runInTurn({ Build: () => run('npm run --silent build') });
+await Promise.all([
+  // These keep only one core busy.
+  runInTurn({
+    Lint: () => run('npm run --silent lint'),
+    Types: () => run('npm run --silent types'),
+    'Android and iOS bundles': exportPhoneBundles,
+  }),
+  runInTurn({
+    'Chromium and poppler': findTools,
+    'Unit, server, sync and release tests': () =>
+      run('npx vitest run --project unit --project server --project sync --project release --maxWorkers=100%'),
+    'Server tests on PostgreSQL': testOnPostgres,
+    'Phone tests, iOS and Android': () => run('npx jest --maxWorkers=100%', { cwd: 'app' }),
+  }),
+]);
+await runInTurn({ 'Browser tests': () => run('npx vitest run --project browser --maxWorkers=2') });
 console.log(`\n${summary.join('\n')}`);

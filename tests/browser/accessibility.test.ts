@@ -13,7 +13,7 @@ beforeAll(async () => {
 }, 180_000);
 afterAll(() => Promise.all([browser.close(), standIn.close()]));
 
-test.each([
+test.concurrent.each([
   ['a small phone', { viewport: { width: 320, height: 640 }, hasTouch: true }],
   ['a desktop', DESKTOP],
 ])('on %s no screen has a serious accessibility fault or runs off the side', async (_name, options) => {
