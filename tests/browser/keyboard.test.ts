@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { DESKTOP } from '../support/browser';
+import { pickProduct, startQuotation } from '../support/editorSteps';
 import { storeSent } from '../support/quotationSamples';
 import { signUpOwner } from '../support/server';
 import { postProduct } from '../support/shopSamples';
 import { setUpShowroom } from '../support/showroom';
-import { button, field, seeText, sheet } from '../support/steps';
+import { button, field, seeText, sheet, typeOnceFocused } from '../support/steps';
 
 const showroom = setUpShowroom();
 
@@ -48,4 +49,23 @@ test('the focus follows the keyboard into a screen, a sheet and a refused form, 
   await keyboard.type('50');
   await tabAndEnter('Save product');
   await expect.poll(focused).toBe('New product');
+});
+
+test("the preview's pages show that they have the focus, and Escape closes it from there", async () => {
+  const owner = await signUpOwner(showroom.server.url);
+  await postProduct(owner);
+  const page = await showroom.openAs(owner, DESKTOP);
+  await startQuotation(page);
+  await pickProduct(page, 'Carrara');
+  await typeOnceFocused(page, 'Quantity', '2');
+  await button(page, 'Preview').press('Enter');
+  const pages = sheet(page).locator('iframe');
+  await pages.contentFrame().getByText('Carrara').first().waitFor();
+  await expect.poll(() => pages.evaluate((frame) => frame.contentDocument.readyState)).toBe('complete');
+  const ring = () => pages.evaluate((frame) => getComputedStyle(frame).outlineStyle);
+  expect(await ring()).toBe('none');
+  await button(sheet(page), 'Close').press('Tab');
+  await expect.poll(ring).toBe('solid');
+  await page.keyboard.press('Escape');
+  await sheet(page).waitFor({ state: 'detached' });
 });
