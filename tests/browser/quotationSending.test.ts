@@ -130,18 +130,41 @@ test('when a colleague has sent other content meanwhile, both are kept and each 
   const page = await showroom.openAs(owner);
   await openQuotation(page, draft);
   await page.context().setOffline(true);
-  await owner.patch(`/quotations/${draft.id}`, { status: 'sent', discountPct: 10 });
   // What makes a PDF is still served, as it is by the service worker.
   await page.route(/_expo|assets/, async (route) =>
     route.fulfill({ body: Buffer.from(await (await fetch(route.request().url())).arrayBuffer()) }),
   );
   const { pdf } = await downloadBy(page, 'Mark sent');
   expect(pdfText(pdf)).toContain('Total ₹413.00');
+  // Not sooner: a read that left before the link was cut is still answered, and would tell the device.
+  await owner.patch(`/quotations/${draft.id}`, { status: 'sent', discountPct: 10 });
   await page.context().setOffline(false);
 
   await press(page, 'Open QT-0002, ₹413.00');
   await button(page, 'Open QT-0001, ₹371.70').waitFor();
   expect(await scanPdfPage(pdf)).toContain(draft.id);
+});
+
+test('when a colleague sends other content while the PDF is being made, it prints a number and QR of its own', async () => {
+  const owner = await signUpOwner(showroom.server.url);
+  const draft = await storeDraft(owner);
+  const page = await showroom.openAs(owner);
+  let releaseWriter!: () => void;
+  const released = new Promise<void>((resolve) => (releaseWriter = resolve));
+  await page.route('**/writePdf-*.js', (route) => released.then(() => route.continue()));
+  await openQuotation(page, draft);
+
+  const download = downloadBy(page, 'Mark sent');
+  await page.getByText('Making the PDF').waitFor();
+  await owner.patch(`/quotations/${draft.id}`, { status: 'sent', discountPct: 10 });
+  await heading(page).getByText('Sent').waitFor();
+  releaseWriter();
+  const { pdf } = await download;
+
+  expect(pdfText(pdf)).toMatch(/QT-0002.*Total ₹413\.00/);
+  const id = (await scanPdfPage(pdf))!.split(':')[3]!;
+  await expect.poll(() => stored(owner, { id })).toMatchObject({ number: 'QT-0002', status: 'sent', total: 413 });
+  expect(await stored(owner, draft)).toMatchObject({ number: 'QT-0001', total: 371.7 });
 });
 
 test('the preview shows the pages marked Draft, and changes nothing', async () => {
