@@ -1,4 +1,4 @@
-import { tagPayload } from '@quotation/domain/qr';
+import { readTag, tagPayload } from '@quotation/domain/qr';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { DESKTOP } from '../support/browser';
@@ -68,7 +68,7 @@ test('a product added from its own screen joins the quotation that was last open
   const { owner, tile, tap } = await taggedShop();
   const page = await showroom.openAs(owner);
   for (const payload of [tap, tile]) {
-    await page.goto(`${showroom.server.url}/app/products/${payload.split(':')[3]}`);
+    await page.goto(`${showroom.server.url}/app/products/${readTag(payload, owner.shopId)!.id}`);
     await press(page, 'Add to current quotation');
     await page.getByText('Unsaved, kept on this device').waitFor();
   }

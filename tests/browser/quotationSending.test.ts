@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readTag } from '@quotation/domain/qr';
 import type { Quotation } from '@quotation/domain/records/quotation';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
@@ -162,7 +163,7 @@ test('when a colleague sends other content while the PDF is being made, it print
   const { pdf } = await download;
 
   expect(pdfText(pdf)).toMatch(/QT-0002.*Total ₹413\.00/);
-  const id = (await scanPdfPage(pdf))!.split(':')[3]!;
+  const id = readTag((await scanPdfPage(pdf))!, owner.shopId)!.id;
   await expect.poll(() => stored(owner, { id })).toMatchObject({ number: 'QT-0002', status: 'sent', total: 413 });
   expect(await stored(owner, draft)).toMatchObject({ number: 'QT-0001', total: 371.7 });
 });
@@ -201,7 +202,7 @@ test('a quotation in India is good through the last second of its day, and a dup
 
   await press(page, 'Duplicate');
   const { pdf } = await downloadBy(page, 'Mark sent');
-  const copyId = (await scanPdfPage(pdf))!.split(':')[3]!;
+  const copyId = readTag((await scanPdfPage(pdf))!, owner.shopId)!.id;
   expect(copyId).not.toBe(sent.id);
   expect(pdfText(pdf)).toContain(`Valid until 16 Apr ${year}`);
   await expect
